@@ -1,0 +1,16 @@
+import type { Route } from './http/define-route.ts';
+import { accountRoutes } from './modules/accounts/routes.ts';
+import { appearanceRoutes } from './modules/appearance/routes.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { bioRoutes } from './modules/bio/routes.ts';
+import { categoryRoutes } from './modules/categories/routes.ts';
+import { profileRoutes } from './modules/profiles/routes.ts';
+
+export const apiRoutes: Route[] = [
+  ...accountRoutes,
+  ...appearanceRoutes,
+  ...authRoutes,
+  ...bioRoutes,
+  ...categoryRoutes,
+  ...profileRoutes,
+];

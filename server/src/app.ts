@@ -1,0 +1,33 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { apiRoutes } from './api-routes.ts';
+import type { Dependencies } from './dependencies.ts';
+import { API_BASE_PATH, createApiRouter } from './http/api-router.ts';
+import { createRequestLogger } from './http/request-logger.ts';
+import { createHealthRouter } from './modules/health/routes.ts';
+import { createPublicSiteRouter } from './modules/public-site/routes.ts';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.TRUST_PROXY);
+  app.disable('etag');
+  app.use(
+    helmet({
+      // HTML responses replace this policy with one that also allows their styles and images.
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+      },
+      // Images are embedded by the app and by link previews on other origins.
+      crossOriginResourcePolicy: { policy: 'cross-origin' },
+    }),
+  );
+  app.use(
+    API_BASE_PATH,
+    createRequestLogger(dependencies.logger),
+    createApiRouter(dependencies, apiRoutes),
+  );
+  app.use(createHealthRouter(dependencies));
+  app.use(createPublicSiteRouter(dependencies));
+  return app;
+}

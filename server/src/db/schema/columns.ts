@@ -1,0 +1,4 @@
+import { timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const createIdColumn = () => uuid().primaryKey().defaultRandom();
+export const createInstantColumn = () => timestamp({ withTimezone: true });

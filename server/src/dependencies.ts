@@ -1,0 +1,34 @@
+import type { Config } from './config.ts';
+import { connectDatabase, type Database } from './db/database.ts';
+import { systemClock, type Clock } from './lib/clock.ts';
+import { createLogger, type Logger } from './lib/logger.ts';
+import { createSmtpMailer, type Mailer } from './lib/mailer.ts';
+
+export interface Dependencies {
+  config: Config;
+  database: Database;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+}
+
+type ReplaceableDependencies = Omit<Dependencies, 'config' | 'database'>;
+
+/** Builds the production dependencies. The dev entry and the tests pass `replacements`. */
+export function createDependencies(
+  config: Config,
+  replacements: Partial<ReplaceableDependencies> = {},
+): Dependencies {
+  const logger = replacements.logger ?? createLogger(config.LOG_LEVEL);
+  return {
+    config,
+    logger,
+    database: connectDatabase(config.DATABASE_URL, logger),
+    mailer: replacements.mailer ?? createSmtpMailer(config),
+    clock: replacements.clock ?? systemClock,
+  };
+}
+
+export async function closeDependencies({ database }: Dependencies): Promise<void> {
+  await database.$client.end();
+}

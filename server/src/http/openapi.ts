@@ -1,0 +1,69 @@
+import { STATUS_CODES } from 'node:http';
+import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import * as constants from '../limits.ts';
+import { API_BASE_PATH } from './api-router.ts';
+import type { Route } from './define-route.ts';
+import { problemSchema, problemStatuses, type ProblemCode } from './problem.ts';
+
+function listProblemCodes(route: Route): ProblemCode[] {
+  const codes = new Set(route.problems);
+  if (route.body ?? route.query) codes.add('validation_failed');
+  if (route.body) codes.add('request_malformed').add('payload_too_large');
+  if (route.params) codes.add('not_found');
+  if (route.access !== 'public') codes.add('unauthenticated').add('rate_limited');
+  if (route.access === 'account') codes.add('account_deletion_pending');
+  return [...codes.add('service_unavailable')];
+}
+
+function describeResponses(route: Route): RouteConfig['responses'] {
+  const { response } = route;
+  const responses: RouteConfig['responses'] = {
+    [response.status]: {
+      description: STATUS_CODES[response.status] ?? '',
+      ...('schema' in response && { content: { 'application/json': { schema: response.schema } } }),
+    },
+  };
+  const codesByStatus = Map.groupBy(listProblemCodes(route), (code) => problemStatuses[code]);
+  for (const [status, codes] of codesByStatus) {
+    responses[status] = {
+      description: codes.join(', '),
+      content: { 'application/problem+json': { schema: problemSchema } },
+    };
+  }
+  return responses;
+}
+
+function describeOperation(route: Route): RouteConfig {
+  const { operationId, summary, method, path, params, query, body } = route;
+  return {
+    operationId,
+    summary,
+    method,
+    path,
+    security: route.access === 'public' ? [] : [{ sessionToken: [] }],
+    request: {
+      params,
+      query,
+      body: body && { required: true, content: { 'application/json': { schema: body } } },
+    },
+    responses: describeResponses(route),
+  };
+}
+
+export function buildOpenApiDocument(routes: Route[]): object {
+  const generator = new OpenApiGeneratorV31([
+    {
+      type: 'component',
+      componentType: 'securitySchemes',
+      name: 'sessionToken',
+      component: { type: 'http', scheme: 'bearer' },
+    },
+    ...routes.map((route) => ({ type: 'route' as const, route: describeOperation(route) })),
+  ]);
+  return generator.generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Awning API', version: '1.0.0' },
+    servers: [{ url: API_BASE_PATH }],
+    'x-constants': { ...constants },
+  });
+}

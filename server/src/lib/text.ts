@@ -1,0 +1,31 @@
+// The app repeats these rules in src/lib/text.ts; test-cases.json keeps the two equal.
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export interface TextRule {
+  minLength: number;
+  maxLength: number;
+  maxBytes: number;
+  multiline: boolean;
+}
+
+export type TextViolation = 'required' | 'too_long' | 'too_large';
+
+export function normalizeText(text: string, { multiline }: Pick<TextRule, 'multiline'>): string {
+  const normalizedText = text
+    .toWellFormed()
+    .replace(/\r\n|[\r\u2028\u2029]/g, '\n')
+    .replaceAll('\t', ' ')
+    .replace(/(?!\n)\p{Cc}/gu, '')
+    .normalize('NFC')
+    .replace(/\n\s*\n/g, '\n\n')
+    .trim();
+  return multiline ? normalizedText : normalizedText.replace(/\n+/g, ' ');
+}
+
+export function findTextViolation(normalizedText: string, rule: TextRule): TextViolation | null {
+  const graphemeCount = countGraphemes(normalizedText);
+  if (graphemeCount < rule.minLength) return 'required';
+  if (graphemeCount > rule.maxLength) return 'too_long';
+  if (Buffer.byteLength(normalizedText) > rule.maxBytes) return 'too_large';
+  return null;
+}

@@ -1,0 +1,42 @@
+import { eq, sql } from 'drizzle-orm';
+import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { accounts, organisations } from '../../db/schema/index.ts';
+import type { Account } from './schemas.ts';
+
+const matchesEmailDomain = eq(organisations.domain, sql`split_part(${accounts.email}, '@', 2)`);
+
+export async function getAccount(executor: QueryExecutor, accountId: string): Promise<Account> {
+  const { account, orgId } = getOnlyRow(
+    await executor
+      .select({ account: accounts, orgId: organisations.id })
+      .from(accounts)
+      .leftJoin(organisations, matchesEmailDomain)
+      .where(eq(accounts.id, accountId)),
+  );
+  return {
+    id: account.id,
+    email: account.email,
+    createdAt: account.createdAt.toISOString(),
+    orgId,
+    deletionRequestedAt: account.deletionRequestedAt?.toISOString() ?? null,
+  };
+}
+
+/** Returns the id of the account with `email`, which is created if it does not exist. */
+export async function upsertAccount(executor: QueryExecutor, email: string, now: Date) {
+  const rows = await executor
+    .insert(accounts)
+    .values({ email, createdAt: now })
+    .onConflictDoUpdate({ target: accounts.email, set: { email } })
+    .returning({ id: accounts.id });
+  return getOnlyRow(rows).id;
+}
+
+/** Serialises the transactions of one account, so that a count stays valid until commit. */
+export async function lockAccount(transaction: QueryExecutor, accountId: string): Promise<void> {
+  await transaction
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(eq(accounts.id, accountId))
+    .for('no key update');
+}

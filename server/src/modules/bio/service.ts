@@ -1,0 +1,95 @@
+import { and, desc, eq, lte } from 'drizzle-orm';
+import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { bioRevisions, profiles } from '../../db/schema/index.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { createFieldError, ProblemError } from '../../http/problem.ts';
+import { limits } from '../../limits.ts';
+import {
+  getOwnedProfile,
+  lockOwnedProfile,
+  type OwnedProfileKey,
+  type ProfileRow,
+} from '../profiles/ownership.ts';
+import type { Profile } from '../profiles/schemas.ts';
+import { serializeProfile } from '../profiles/serialize.ts';
+import type { BioRevision, BioSave } from './schemas.ts';
+
+async function selectRevisions(executor: QueryExecutor, profileId: string): Promise<BioRevision[]> {
+  const rows = await executor
+    .select()
+    .from(bioRevisions)
+    .where(eq(bioRevisions.profileId, profileId))
+    .orderBy(desc(bioRevisions.bioVersion));
+  return rows.map(({ bio, bioVersion, deviceName, savedAt }) => ({
+    bio,
+    bioVersion,
+    deviceName,
+    savedAt: savedAt.toISOString(),
+  }));
+}
+
+async function appendRevision(
+  transaction: QueryExecutor,
+  revision: typeof bioRevisions.$inferInsert,
+): Promise<ProfileRow> {
+  const { profileId, bio, bioVersion, savedAt } = revision;
+  await transaction.insert(bioRevisions).values(revision);
+  await transaction
+    .delete(bioRevisions)
+    .where(
+      and(
+        eq(bioRevisions.profileId, profileId),
+        lte(bioRevisions.bioVersion, bioVersion - limits.bioRevisionsPerProfile),
+      ),
+    );
+  const rows = await transaction
+    .update(profiles)
+    .set({ bio, bioVersion, updatedAt: savedAt })
+    .where(eq(profiles.id, profileId))
+    .returning();
+  return getOnlyRow(rows);
+}
+
+/** A save on another base version is a conflict, unless it repeats the save that followed it. */
+async function assertRepeatedSave(executor: QueryExecutor, profileId: string, save: BioSave) {
+  const revisions = await selectRevisions(executor, profileId);
+  const [currentRevision] = revisions;
+  if (!currentRevision) {
+    throw createFieldError({ field: 'baseVersion', code: 'invalid' }, 'Expected 0 for a new bio');
+  }
+  const nextRevision = revisions.find(({ bioVersion }) => bioVersion === save.baseVersion + 1);
+  if (nextRevision?.bio === save.bio) return;
+  throw new ProblemError(
+    'bio_conflict',
+    `baseVersion=${save.baseVersion} differs from bioVersion=${currentRevision.bioVersion}`,
+    { currentRevision },
+  );
+}
+
+export async function saveBio(
+  { database, config, clock }: Dependencies,
+  key: OwnedProfileKey,
+  { deviceName, ...save }: BioSave & { deviceName: string },
+): Promise<Profile> {
+  const row = await database.transaction(async (transaction) => {
+    const profile = await lockOwnedProfile(transaction, key);
+    if (save.bio === profile.bio) return profile;
+    if (save.baseVersion !== profile.bioVersion) {
+      await assertRepeatedSave(transaction, profile.id, save);
+      return profile;
+    }
+    return appendRevision(transaction, {
+      profileId: profile.id,
+      bio: save.bio,
+      bioVersion: profile.bioVersion + 1,
+      deviceName,
+      savedAt: clock.now(),
+    });
+  });
+  return serializeProfile(config, row);
+}
+
+export async function listBioRevisions({ database }: Dependencies, key: OwnedProfileKey) {
+  const profile = await getOwnedProfile(database, key);
+  return selectRevisions(database, profile.id);
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { categories } from '../../db/schema/index.ts';
+import { defineRoute } from '../../http/define-route.ts';
+
+const categorySchema = z
+  .object({ id: z.string(), name: z.string(), parentId: z.string().nullable() })
+  .meta({ id: 'Category' });
+
+export const categoryRoutes = [
+  defineRoute(
+    {
+      operationId: 'listCategories',
+      summary: 'List the business categories and their parents, by name',
+      method: 'get',
+      path: '/categories',
+      access: 'public',
+      response: { status: 200, schema: z.array(categorySchema) },
+    },
+    ({ database }) => database.select().from(categories).orderBy(categories.name),
+  ),
+];

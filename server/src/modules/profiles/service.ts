@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, ne } from 'drizzle-orm';
+import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { isConstraintViolation } from '../../db/errors.ts';
+import { categories, profiles } from '../../db/schema/index.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { createFieldError, createNotFoundError, ProblemError } from '../../http/problem.ts';
+import { limits } from '../../limits.ts';
+import { lockAccount } from '../accounts/service.ts';
+import { findHandleViolation } from './handles.ts';
+import { getOwnedProfile, lockOwnedProfile, type OwnedProfileKey } from './ownership.ts';
+import type { HandleAvailability, Profile, ProfileCreation, ProfileUpdate } from './schemas.ts';
+import { buildPublicUrl, serializeProfile } from './serialize.ts';
+
+async function assertCategoryExists(executor: QueryExecutor, categoryId: string): Promise<void> {
+  if ((await executor.$count(categories, eq(categories.id, categoryId))) > 0) return;
+  throw createFieldError({ field: 'categoryId', code: 'invalid' }, `unknown id=${categoryId}`);
+}
+
+export async function checkHandle(
+  { database, config }: Dependencies,
+  handle: string,
+): Promise<HandleAvailability> {
+  const violation = findHandleViolation(handle);
+  if (violation === 'invalid') return { available: false, reason: violation, publicUrl: null };
+  const isTaken = (await database.$count(profiles, eq(profiles.handle, handle))) > 0;
+  const reason = violation ?? (isTaken ? 'taken' : null);
+  return { available: reason === null, reason, publicUrl: buildPublicUrl(config, handle) };
+}
+
+export async function listProfiles({ database, config }: Dependencies, accountId: string) {
+  const rows = await database
+    .select()
+    .from(profiles)
+    .where(eq(profiles.ownerId, accountId))
+    .orderBy(profiles.createdAt, profiles.handle);
+  return rows.map((row) => serializeProfile(config, row));
+}
+
+export async function getProfile({ database, config }: Dependencies, key: OwnedProfileKey) {
+  return serializeProfile(config, await getOwnedProfile(database, key));
+}
+
+export async function createProfile(
+  { database, config, clock }: Dependencies,
+  accountId: string,
+  { id = randomUUID(), ...fields }: ProfileCreation,
+): Promise<Profile> {
+  const now = clock.now();
+  const isOwned = eq(profiles.ownerId, accountId);
+  try {
+    return await database.transaction(async (transaction) => {
+      await assertCategoryExists(transaction, fields.categoryId);
+      await lockAccount(transaction, accountId);
+      const otherProfileCount = await transaction.$count(
+        profiles,
+        and(isOwned, ne(profiles.id, id)),
+      );
+      const limit = limits.profilesPerAccount;
+      if (otherProfileCount >= limit) {
+        throw new ProblemError('limit_reached', `An account has at most ${limit} profiles`, {
+          limit,
+        });
+      }
+      const [row] = await transaction
+        .insert(profiles)
+        .values({ ...fields, id, ownerId: accountId, createdAt: now, updatedAt: now })
+        .onConflictDoUpdate({
+          target: profiles.id,
+          set: { ...fields, updatedAt: now },
+          setWhere: isOwned,
+        })
+        .returning();
+      if (!row) throw createNotFoundError('profile', id);
+      return serializeProfile(config, row);
+    });
+  } catch (error) {
+    if (isConstraintViolation(error, 'profiles_handle_unique')) {
+      throw new ProblemError('handle_taken', `handle=${fields.handle} belongs to another profile`);
+    }
+    throw error;
+  }
+}
+
+export function updateProfile(
+  { database, config, clock }: Dependencies,
+  key: OwnedProfileKey,
+  update: ProfileUpdate,
+): Promise<Profile> {
+  return database.transaction(async (transaction) => {
+    const profile = { ...(await lockOwnedProfile(transaction, key)), ...update };
+    if (update.categoryId) await assertCategoryExists(transaction, update.categoryId);
+    if (profile.status === 'live' && profile.suspendedAt) {
+      throw new ProblemError(
+        'profile_suspended',
+        `Profile id=${profile.id} is suspended; contact ${config.SUPPORT_EMAIL}`,
+        { supportEmail: config.SUPPORT_EMAIL },
+      );
+    }
+    if (profile.status === 'live' && profile.displayName === '') {
+      throw createFieldError(
+        { field: 'displayName', code: 'required' },
+        'required when status=live',
+      );
+    }
+    const rows = await transaction
+      .update(profiles)
+      .set({ ...update, updatedAt: clock.now() })
+      .where(eq(profiles.id, profile.id))
+      .returning();
+    return serializeProfile(config, getOnlyRow(rows));
+  });
+}
+
+export async function deleteProfile({ database }: Dependencies, key: OwnedProfileKey) {
+  const { id } = await getOwnedProfile(database, key);
+  await database.delete(profiles).where(eq(profiles.id, id));
+}

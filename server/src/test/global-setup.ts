@@ -1,0 +1,17 @@
+import type { TestProject } from 'vitest/node';
+import { migrateDatabase } from '../db/migrate.ts';
+import { createTemporaryDatabase } from './databases.ts';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseName: string;
+  }
+}
+
+/** Migrates one template database, which each test file clones. */
+export default async function createTemplateDatabase(project: TestProject) {
+  const template = await createTemporaryDatabase();
+  await migrateDatabase(template.url);
+  project.provide('templateDatabaseName', template.name);
+  return template.drop;
+}
