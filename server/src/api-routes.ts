@@ -5,6 +5,11 @@ import { authRoutes } from './modules/auth/routes.ts';
 import { bioRoutes } from './modules/bio/routes.ts';
 import { categoryRoutes } from './modules/categories/routes.ts';
 import { profileRoutes } from './modules/profiles/routes.ts';
+import { previewRoutes } from './modules/public-site/preview-routes.ts';
+import { sessionRoutes } from './modules/sessions/routes.ts';
+import { featureRequestRoutes } from './modules/feature-requests/routes.ts';
+import { policyRoutes } from './modules/policies/routes.ts';
+import { analyticsRoutes } from './modules/analytics/routes.ts';
 
 export const apiRoutes: Route[] = [
   ...accountRoutes,
@@ -13,4 +18,9 @@ export const apiRoutes: Route[] = [
   ...bioRoutes,
   ...categoryRoutes,
   ...profileRoutes,
+  ...previewRoutes,
+  ...sessionRoutes,
+  ...featureRequestRoutes,
+  ...policyRoutes,
+  ...analyticsRoutes,
 ];

@@ -7,12 +7,14 @@ import { createSmtpMailer, type Mailer } from './lib/mailer.ts';
 export interface Dependencies {
   config: Config;
   database: Database;
+  /** A separate small pool, so that slow analytics queries cannot occupy the connections of pages. */
+  reportingDatabase: Database;
   mailer: Mailer;
   clock: Clock;
   logger: Logger;
 }
 
-type ReplaceableDependencies = Omit<Dependencies, 'config' | 'database'>;
+type ReplaceableDependencies = Omit<Dependencies, 'config' | 'database' | 'reportingDatabase'>;
 
 /** Builds the production dependencies. The dev entry and the tests pass `replacements`. */
 export function createDependencies(
@@ -24,11 +26,13 @@ export function createDependencies(
     config,
     logger,
     database: connectDatabase(config.DATABASE_URL, logger),
+    reportingDatabase: connectDatabase(config.DATABASE_URL, logger, { max: 4 }),
     mailer: replacements.mailer ?? createSmtpMailer(config),
     clock: replacements.clock ?? systemClock,
   };
 }
 
-export async function closeDependencies({ database }: Dependencies): Promise<void> {
-  await database.$client.end();
+export async function closeDependencies(dependencies: Dependencies): Promise<void> {
+  await dependencies.database.$client.end();
+  await dependencies.reportingDatabase.$client.end();
 }
