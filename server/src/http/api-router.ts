@@ -48,6 +48,7 @@ export function createApiRouter(dependencies: Dependencies, routes: Route[]): Ro
       const result = await route.execute(context, { request, response, session });
       response.status(route.response.status);
       if (route.response.status === 204) response.end();
+      else if ('contentType' in route.response) response.type('html').send(result);
       else response.json(result);
     });
   }

@@ -5,6 +5,7 @@ import type { Session } from '../modules/auth/sessions.ts';
 import type { SignInLimiters } from '../modules/auth/sign-in-limiters.ts';
 import { parseInput, parsePathParams } from './parse-input.ts';
 import type { ProblemCode } from './problem.ts';
+import { readUploadedFile } from './upload.ts';
 
 /**
  * - `public`: no token.
@@ -28,8 +29,14 @@ interface RouteDescription {
   query?: z.ZodObject;
   /** The JSON body. Its `.meta({ example })` must be valid: the authorization test sends it. */
   body?: z.ZodType;
-  response: { status: 200 | 201; schema: z.ZodType } | { status: 204 };
-  /** Codes beyond those that `access`, `params`, `query` and `body` imply. */
+  /** Takes a multipart body with one image in the field `file`, instead of a JSON body. */
+  upload?: true;
+  /** `contentType` defaults to `application/json`. */
+  response:
+    | { status: 200 | 201; schema: z.ZodType }
+    | { status: 200; contentType: 'text/html'; schema: z.ZodString }
+    | { status: 204 };
+  /** Codes beyond those that `access`, `params`, `query`, `body` and `upload` imply. */
   problems?: ProblemCode[];
 }
 
@@ -46,6 +53,7 @@ interface HandlerInput<Description extends RouteDescription> {
   params: ParsedInput<Description['params']>;
   query: ParsedInput<Description['query']>;
   body: ParsedInput<Description['body']>;
+  file: Description['upload'] extends true ? Buffer : undefined;
   session: Description['access'] extends 'public' ? undefined : Session;
   request: Request;
   response: Response;
@@ -65,7 +73,7 @@ export function defineRoute<const Description extends RouteDescription>(
     input: HandlerInput<Description>,
   ) => HandlerResult<Description> | Promise<HandlerResult<Description>>,
 ): Route {
-  const { params, query, body } = description;
+  const { params, query, body, upload } = description;
   return {
     ...description,
     async execute(context, exchange) {
@@ -74,6 +82,7 @@ export function defineRoute<const Description extends RouteDescription>(
         params: params && parsePathParams(params, exchange.request.params),
         query: query && parseInput(query, exchange.request.query),
         body: body && parseInput(body, exchange.request.body),
+        file: upload && (await readUploadedFile(exchange.request, exchange.response)),
       };
       return handleRequest(context, input as HandlerInput<Description>);
     },

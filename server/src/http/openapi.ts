@@ -1,14 +1,23 @@
 import { STATUS_CODES } from 'node:http';
-import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import {
+  OpenApiGeneratorV31,
+  type RouteConfig,
+  type ZodRequestBody,
+} from '@asteasolutions/zod-to-openapi';
+import { z } from 'zod';
 import * as constants from '../limits.ts';
 import { API_BASE_PATH } from './api-router.ts';
 import type { Route } from './define-route.ts';
 import { problemSchema, problemStatuses, type ProblemCode } from './problem.ts';
 
+const uploadSchema = z.object({ file: z.string().meta({ format: 'binary' }) });
+
 function listProblemCodes(route: Route): ProblemCode[] {
   const codes = new Set(route.problems);
   if (route.body ?? route.query) codes.add('validation_failed');
   if (route.body) codes.add('request_malformed').add('payload_too_large');
+  if (route.upload) codes.add('validation_failed').add('request_malformed');
+  if (route.upload) codes.add('image_too_large').add('image_unsupported');
   if (route.params) codes.add('not_found');
   if (route.access !== 'public') codes.add('unauthenticated').add('rate_limited');
   if (route.access === 'account') codes.add('account_deletion_pending');
@@ -17,10 +26,11 @@ function listProblemCodes(route: Route): ProblemCode[] {
 
 function describeResponses(route: Route): RouteConfig['responses'] {
   const { response } = route;
+  const contentType = 'contentType' in response ? response.contentType : 'application/json';
   const responses: RouteConfig['responses'] = {
     [response.status]: {
       description: STATUS_CODES[response.status] ?? '',
-      ...('schema' in response && { content: { 'application/json': { schema: response.schema } } }),
+      ...('schema' in response && { content: { [contentType]: { schema: response.schema } } }),
     },
   };
   const codesByStatus = Map.groupBy(listProblemCodes(route), (code) => problemStatuses[code]);
@@ -33,8 +43,14 @@ function describeResponses(route: Route): RouteConfig['responses'] {
   return responses;
 }
 
+function describeRequestBody({ body, upload }: Route): ZodRequestBody | undefined {
+  if (upload)
+    return { required: true, content: { 'multipart/form-data': { schema: uploadSchema } } };
+  return body && { required: true, content: { 'application/json': { schema: body } } };
+}
+
 function describeOperation(route: Route): RouteConfig {
-  const { operationId, summary, method, path, params, query, body } = route;
+  const { operationId, summary, method, path, params, query } = route;
   return {
     operationId,
     summary,
@@ -44,7 +60,7 @@ function describeOperation(route: Route): RouteConfig {
     request: {
       params,
       query,
-      body: body && { required: true, content: { 'application/json': { schema: body } } },
+      body: describeRequestBody(route),
     },
     responses: describeResponses(route),
   };
