@@ -8,6 +8,7 @@ import { profileRoutes } from './modules/profiles/routes.ts';
 import { previewRoutes } from './modules/public-site/preview-routes.ts';
 import { sessionRoutes } from './modules/sessions/routes.ts';
 import { featureRequestRoutes } from './modules/feature-requests/routes.ts';
+import { organisationRoutes } from './modules/organisations/routes.ts';
 import { policyRoutes } from './modules/policies/routes.ts';
 import { analyticsRoutes } from './modules/analytics/routes.ts';
 
@@ -21,6 +22,7 @@ export const apiRoutes: Route[] = [
   ...previewRoutes,
   ...sessionRoutes,
   ...featureRequestRoutes,
+  ...organisationRoutes,
   ...policyRoutes,
   ...analyticsRoutes,
 ];

@@ -14,7 +14,7 @@ test('only sign-in and reference data are public', () => {
 
   for (const path of publicPaths) {
     expect(path).toMatch(
-      /^\/(auth\/\w+|appearance-options|categories|countries|currencies|policies)$/,
+      /^\/(auth\/\w+|auth\/device\/status|appearance-options|categories|countries|currencies|policies)$/,
     );
   }
 });

@@ -1,9 +1,16 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
 import { accounts, organisations } from '../../db/schema/index.ts';
+import { addSeconds, SECONDS_PER_DAY } from '../../lib/clock.ts';
+import { limits } from '../../limits.ts';
+import { matchesEmailDomain } from '../organisations/service.ts';
 import type { Account } from './schemas.ts';
 
-const matchesEmailDomain = eq(organisations.domain, sql`split_part(${accounts.email}, '@', 2)`);
+export const PURGE_DELAY_SECONDS = limits.accountPurgeDays * SECONDS_PER_DAY;
+
+export function getPurgeTime(deletionRequestedAt: Date): Date {
+  return addSeconds(deletionRequestedAt, PURGE_DELAY_SECONDS);
+}
 
 export async function getAccount(executor: QueryExecutor, accountId: string): Promise<Account> {
   const { account, orgId } = getOnlyRow(
@@ -19,6 +26,7 @@ export async function getAccount(executor: QueryExecutor, accountId: string): Pr
     createdAt: account.createdAt.toISOString(),
     orgId,
     deletionRequestedAt: account.deletionRequestedAt?.toISOString() ?? null,
+    purgeAt: account.deletionRequestedAt && getPurgeTime(account.deletionRequestedAt).toISOString(),
   };
 }
 

@@ -1,7 +1,11 @@
 import { defineRoute } from '../../http/define-route.ts';
+import { getDeviceStatus, signInWithDevice } from './devices.ts';
 import {
   codeRequestSchema,
   codeVerificationSchema,
+  deviceSignInSchema,
+  deviceStatusRequestSchema,
+  deviceStatusSchema,
   logoutRequestSchema,
   signInResultSchema,
 } from './schemas.ts';
@@ -35,6 +39,33 @@ export const authRoutes = [
       problems: ['code_invalid', 'code_expired', 'too_many_attempts'],
     },
     (context, { body }) => verifyCode(context, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'signInWithDevice',
+      summary:
+        "Exchange a device token for a session, replacing the app's previous one on that device",
+      method: 'post',
+      path: '/auth/device',
+      access: 'public',
+      body: deviceSignInSchema,
+      response: { status: 200, schema: signInResultSchema },
+      problems: ['unauthenticated'],
+    },
+    (context, { body }) => signInWithDevice(context, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'getDeviceStatus',
+      summary: 'Check a device token; it is valid only while an app on its device has a session',
+      method: 'post',
+      path: '/auth/device/status',
+      access: 'public',
+      body: deviceStatusRequestSchema,
+      response: { status: 200, schema: deviceStatusSchema },
+      problems: ['unauthenticated'],
+    },
+    (context, { body }) => getDeviceStatus(context, body.deviceToken),
   ),
   defineRoute(
     {

@@ -8,6 +8,7 @@ import { addSeconds } from '../../lib/clock.ts';
 import { renderMail } from '../../lib/mail-layout.ts';
 import { hashSecret } from '../../lib/secrets.ts';
 import { limits } from '../../limits.ts';
+import { getNetworkKey } from './sign-in-limiters.ts';
 
 export function hashCode(email: string, code: string): string {
   return hashSecret(`${email}:${code}`);
@@ -65,7 +66,7 @@ async function revertCooldownAndQuota(context: RouteContext, email: string): Pro
 /** During the cooldown or past the email's quota, sends nothing and keeps the latest code valid. */
 export async function sendCode(context: RouteContext, email: string, ipAddress: string) {
   const { database, mailer, clock, logger, signInLimiters } = context;
-  await enforceRateLimit(signInLimiters.ipHourly, hashSecret(ipAddress));
+  await enforceRateLimit(signInLimiters.ipHourly, hashSecret(getNetworkKey(ipAddress)));
   if (!(await startCooldown(context, email))) return;
   if (!(await consumeEmailQuota(context, email))) return;
 

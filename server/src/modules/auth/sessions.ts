@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, not, notExists } from 'drizzle-orm';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
 import { accounts, devices, sessions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -26,8 +26,9 @@ interface NewSession {
 // Bounds the writes to `lastActiveAt`, so that most requests only read.
 const ACTIVITY_RESOLUTION_SECONDS = 60;
 
-export function getIdleCutoff(now: Date): Date {
-  return addSeconds(now, -limits.sessionIdleDays * SECONDS_PER_DAY);
+/** The SQL condition for a session that was used within `limits.sessionIdleDays` of `now`. */
+export function isSessionActive(now: Date) {
+  return gt(sessions.lastActiveAt, addSeconds(now, -limits.sessionIdleDays * SECONDS_PER_DAY));
 }
 
 export async function signInOnNewDevice(
@@ -63,9 +64,7 @@ export async function authenticateToken(
     .select({ session: sessions, deletionRequestedAt: accounts.deletionRequestedAt })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .where(
-      and(eq(sessions.tokenHash, hashSecret(token)), gt(sessions.lastActiveAt, getIdleCutoff(now))),
-    );
+    .where(and(eq(sessions.tokenHash, hashSecret(token)), isSessionActive(now)));
   if (!row) return undefined;
 
   const { id, accountId, deviceId, deviceName, lastActiveAt } = row.session;
@@ -81,7 +80,19 @@ export async function authenticateToken(
   };
 }
 
+/** Revokes every session and device token of the account. */
+export async function revokeAllSessions(executor: QueryExecutor, accountId: string): Promise<void> {
+  await executor.delete(devices).where(eq(devices.accountId, accountId));
+}
+
 export async function logOut(executor: QueryExecutor, session: Session, scope: 'app' | 'all') {
   if (scope === 'app') await executor.delete(sessions).where(eq(sessions.id, session.id));
-  else await executor.delete(devices).where(eq(devices.accountId, session.accountId));
+  else await revokeAllSessions(executor, session.accountId);
+}
+
+/** Deletes idle sessions, then the devices that have no session. */
+export async function deleteExpiredSessions({ database, clock }: Dependencies): Promise<void> {
+  await database.delete(sessions).where(not(isSessionActive(clock.now())));
+  const deviceSessions = database.select().from(sessions).where(eq(sessions.deviceId, devices.id));
+  await database.delete(devices).where(notExists(deviceSessions));
 }
