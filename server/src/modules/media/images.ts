@@ -1,0 +1,28 @@
+import { eq } from 'drizzle-orm';
+import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { images } from '../../db/schema/index.ts';
+
+interface ImageReplacement {
+  profileId: string;
+  previousImageId: string | null;
+  /** The result of `convertImage`, or null for no image. */
+  content: Buffer | null;
+}
+
+export async function deleteImage(transaction: QueryExecutor, imageId: string | null) {
+  if (imageId) await transaction.delete(images).where(eq(images.id, imageId));
+}
+
+/** Deletes the previous image and returns the id of the new one. The caller locks the profile. */
+export async function replaceImage(
+  transaction: QueryExecutor,
+  { profileId, previousImageId, content }: ImageReplacement,
+): Promise<string | null> {
+  await deleteImage(transaction, previousImageId);
+  if (!content) return null;
+  const rows = await transaction
+    .insert(images)
+    .values({ profileId, content })
+    .returning({ id: images.id });
+  return getOnlyRow(rows).id;
+}
