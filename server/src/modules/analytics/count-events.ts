@@ -1,0 +1,92 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import type { eventKind } from '../../db/schema/index.ts';
+import type { Period } from './period.ts';
+import type { DeviceCount, LinkClickCount } from './schemas.ts';
+
+/** The value of `events.country` and `events.city` when the IP address has no known location. */
+export const UNKNOWN_LOCATION = 'Unknown';
+export const TOP_LIST_LENGTH = 5;
+
+export type EventKind = (typeof eventKind.enumValues)[number];
+
+interface EventFilter {
+  profileId: string;
+  kind: EventKind;
+  period: Period;
+}
+
+/** Only `bucketCounts` is ordered. */
+type EventCounts = {
+  bucketCounts: number[];
+  uniqueVisitorCount: number;
+  countries: { country: string; count: number }[];
+  /** The top cities, and all that tie with the last of them. */
+  cities: { country: string; city: string; count: number }[];
+  devices: DeviceCount[];
+  links: LinkClickCount[];
+};
+
+function selectAsJsonArray(query: SQL): SQL {
+  return sql`(select coalesce(json_agg(result), '[]') from (${query}) result)`;
+}
+
+/** One statement, so all figures describe one snapshot. Each scan of `events` is index-only. */
+export function buildCountQuery({ profileId, kind, period }: EventFilter): SQL {
+  const isInPeriod = sql`profile_id = ${profileId} and at >= ${period.startsAt} and at < ${period.endsAt}`;
+  const bucketStarts = period.buckets.map(({ startsAt }) => startsAt);
+  const bucketEnds = [...bucketStarts.slice(1), period.endsAt];
+
+  return sql`
+    with segments as (
+      select country, city, device, count(*) as count
+      from events
+      where ${isInPeriod} and kind = ${kind}
+      group by country, city, device
+    )
+    select
+      array(
+        select (
+          select count(*)::int
+          from events
+          where profile_id = ${profileId} and kind = ${kind} and at >= starts_at and at < ends_at
+        )
+        from unnest(${sql.param(bucketStarts)}::timestamptz[], ${sql.param(bucketEnds)}::timestamptz[])
+          as buckets (starts_at, ends_at)
+        order by starts_at
+      ) as "bucketCounts",
+      (
+        select count(distinct visitor_key)::int from events where ${isInPeriod} and kind = ${kind}
+      ) as "uniqueVisitorCount",
+      ${selectAsJsonArray(sql`
+        select country, sum(count) as count from segments group by country
+      `)} as countries,
+      ${selectAsJsonArray(sql`
+        select
+          case when city = ${UNKNOWN_LOCATION} then city else country end as country,
+          city,
+          sum(count) as count
+        from segments
+        group by 1, 2
+        order by 3 desc
+        fetch first ${TOP_LIST_LENGTH} rows with ties
+      `)} as cities,
+      ${selectAsJsonArray(sql`
+        select device as name, sum(count) as count from segments group by device
+      `)} as devices,
+      ${selectAsJsonArray(sql`
+        select links.id as "linkId", title, deleted_at is not null as deleted, count
+        from (
+          select link_id, count(*) from events where ${isInPeriod} and kind = 'click' group by link_id
+        ) clicks
+        join links on links.id = link_id and links.profile_id = ${profileId}
+      `)} as links`;
+}
+
+export async function countEvents(
+  executor: QueryExecutor,
+  filter: EventFilter,
+): Promise<EventCounts> {
+  const { rows } = await executor.execute<EventCounts>(buildCountQuery(filter));
+  return getOnlyRow(rows);
+}
