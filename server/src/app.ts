@@ -5,6 +5,8 @@ import type { Dependencies } from './dependencies.ts';
 import { API_BASE_PATH, createApiRouter } from './http/api-router.ts';
 import { createRequestLogger } from './http/request-logger.ts';
 import { createHealthRouter } from './modules/health/routes.ts';
+import { createMediaRouter } from './modules/media/public-routes.ts';
+import { createErrorPages } from './modules/public-site/error-pages.ts';
 import { createPublicSiteRouter } from './modules/public-site/routes.ts';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -27,7 +29,9 @@ export function createApp(dependencies: Dependencies): Express {
     createRequestLogger(dependencies.logger),
     createApiRouter(dependencies, apiRoutes),
   );
-  app.use(createHealthRouter(dependencies));
   app.use(createPublicSiteRouter(dependencies));
+  app.use(createMediaRouter(dependencies));
+  app.use(createHealthRouter(dependencies));
+  app.use(createErrorPages(dependencies));
   return app;
 }

@@ -1,6 +1,7 @@
 import type { Config } from './config.ts';
 import { connectDatabase, type Database } from './db/database.ts';
 import { systemClock, type Clock } from './lib/clock.ts';
+import { createDbIpGeoLocator, type GeoLocator } from './lib/geo-locator.ts';
 import { createLogger, type Logger } from './lib/logger.ts';
 import { createSmtpMailer, type Mailer } from './lib/mailer.ts';
 
@@ -11,6 +12,7 @@ export interface Dependencies {
   reportingDatabase: Database;
   mailer: Mailer;
   clock: Clock;
+  geoLocator: GeoLocator;
   logger: Logger;
 }
 
@@ -29,6 +31,7 @@ export function createDependencies(
     reportingDatabase: connectDatabase(config.DATABASE_URL, logger, { max: 4 }),
     mailer: replacements.mailer ?? createSmtpMailer(config),
     clock: replacements.clock ?? systemClock,
+    geoLocator: replacements.geoLocator ?? createDbIpGeoLocator(),
   };
 }
 

@@ -1,46 +1,67 @@
-import { and, eq } from 'drizzle-orm';
-import { Router, type ErrorRequestHandler, type Response } from 'express';
-import { profiles } from '../../db/schema/index.ts';
+import { Router } from 'express';
+import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
-import { convertToProblem } from '../../http/error-handler.ts';
-import { problemStatuses } from '../../http/problem.ts';
+import { patterns } from '../../limits.ts';
+import { getLinkStatus } from '../links/status.ts';
+import { findLatestPolicy } from '../policies/service.ts';
 import { findHandleViolation } from '../profiles/handles.ts';
-import type { HtmlDocument } from './render-document.ts';
-import { notFoundPage, renderProfilePage, unavailablePage } from './render-pages.ts';
+import { createTracker } from '../tracking/tracker.ts';
+import { createLinkLoader, createProfileVersionLoader } from './loaders.ts';
+import { createPageCache } from './page-cache.ts';
+import { renderHomePage, renderPolicyPage } from './render-site-pages.ts';
+import { encodeDocument, sendDocument } from './send-document.ts';
 
-function sendDocument(response: Response, status: number, document: HtmlDocument): void {
-  response
-    .status(status)
-    .set({ 'Content-Security-Policy': document.contentSecurityPolicy, 'Cache-Control': 'no-cache' })
-    .type('html')
-    .send(document.html);
-}
+const ROBOTS_TXT = 'User-agent: *\nDisallow: /api/\nDisallow: /redirect/\n';
 
-export function createPublicSiteRouter({ database, config, logger }: Dependencies): Router {
+const slugPattern = new RegExp(patterns.slug);
+const linkIdSchema = z.guid().toLowerCase();
+
+/** A route that finds nothing calls `next`, which leads to the 404 page of `createErrorPages`. */
+export function createPublicSiteRouter(dependencies: Dependencies): Router {
+  const { database, config, clock } = dependencies;
+  const profileVersionLoader = createProfileVersionLoader(database);
+  const linkLoader = createLinkLoader(database);
+  const pageCache = createPageCache(dependencies);
+  const tracker = createTracker(dependencies);
+  const homePage = encodeDocument(renderHomePage(config));
   const router = Router();
 
-  router.get('/:handle', async (request, response, next) => {
+  router.get('/:handle{/:slug}', async (request, response, next) => {
     const handle = request.params.handle.toLowerCase();
-    if (findHandleViolation(handle)) return next();
-    if (request.path !== `/${handle}`) {
+    const slug = request.params.slug?.toLowerCase();
+    if (findHandleViolation(handle) || (slug && !slugPattern.test(slug))) return next();
+
+    const canonicalPath = slug ? `/${handle}/${slug}` : `/${handle}`;
+    if (request.path !== canonicalPath) {
       const { search } = new URL(request.originalUrl, config.PUBLIC_BASE_URL);
-      return response.redirect(301, `/${handle}${search}`);
+      return response.redirect(301, canonicalPath + search);
     }
-    const [profile] = await database
-      .select()
-      .from(profiles)
-      .where(and(eq(profiles.handle, handle), eq(profiles.status, 'live')));
+
+    const profile = await profileVersionLoader.load(handle);
     if (!profile) return next();
-    sendDocument(response, 200, renderProfilePage(config, profile));
+    const { id: profileId, contentVersion } = profile;
+    const document = await pageCache.getDocument({ profileId, contentVersion, slug });
+    if (!document) return next();
+    await tracker.recordEvent(request, { profileId, kind: 'view', linkId: null });
+    sendDocument(response, document);
   });
 
-  const handleError: ErrorRequestHandler = (error, _request, response, next) => {
-    if (response.headersSent) return next(error);
-    const status = problemStatuses[convertToProblem(error, logger).code];
-    if (status < 500) sendDocument(response, 404, notFoundPage);
-    else sendDocument(response, status, unavailablePage);
-  };
-  router.use((_request, response) => sendDocument(response, 404, notFoundPage));
-  router.use(handleError);
+  router.get('/redirect/:linkId', async (request, response, next) => {
+    const linkId = linkIdSchema.safeParse(request.params.linkId).data;
+    const link = linkId && (await linkLoader.load(linkId));
+    if (!link || getLinkStatus(link, clock.now()) !== 'live') return next();
+    await tracker.recordEvent(request, { profileId: link.profileId, kind: 'click', linkId });
+    // `response.redirect` would percent-encode characters of the stored URL a second way.
+    response.writeHead(302, { Location: link.url, 'Cache-Control': 'no-store' }).end();
+  });
+
+  router.get('/policies/:id', async (request, response, next) => {
+    const policy = await findLatestPolicy(dependencies, request.params.id.toLowerCase());
+    if (!policy) return next();
+    sendDocument(response, encodeDocument(renderPolicyPage(config, policy)));
+  });
+
+  router.get('/robots.txt', (_request, response) => response.type('text').send(ROBOTS_TXT));
+  router.get('/', (_request, response) => sendDocument(response, homePage));
   return router;
 }

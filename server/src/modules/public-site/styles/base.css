@@ -2,8 +2,19 @@
   box-sizing: border-box;
   margin: 0;
 }
+/* A pseudo-element with `content` and `--icon` draws that icon in the text color. */
+::before,
+::after {
+  flex: none;
+  mask: var(--icon) center / contain no-repeat;
+  background: currentColor;
+}
 html {
+  --chevron: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path fill='none' stroke='black' stroke-width='2.2' stroke-linecap='round' stroke-linejoin='round' d='m9 5 7 7-7 7'/></svg>");
+  --cardRadius: min(var(--radius), 22px);
   background: var(--backgroundBottom);
+  color-scheme: var(--colorScheme);
+  -webkit-text-size-adjust: 100%;
   text-size-adjust: 100%;
 }
 body {
@@ -58,9 +69,14 @@ main {
   font-size: 42px;
   font-weight: 700;
 }
+img.logo {
+  background: var(--surface);
+}
 /* Clipping keeps stacked combining marks inside their own line. */
 h1,
-p {
+h3,
+p,
+span {
   overflow: hidden;
   overflow-wrap: anywhere;
 }
@@ -73,6 +89,10 @@ a {
   color: var(--link);
   text-underline-offset: 3px;
 }
+:focus-visible {
+  outline: 2px solid var(--link);
+  outline-offset: 2px;
+}
 .muted {
   color: var(--textMuted);
 }
@@ -80,16 +100,20 @@ a {
   min-height: 1.45em;
   white-space: pre-wrap;
 }
-.bio {
-  margin-top: 12px;
-}
-.notice {
-  display: grid;
-  gap: 8px;
-  margin-top: 72px;
+.text :focus-visible {
+  outline-offset: -2px;
 }
 footer {
-  padding: 48px 20px 32px;
+  padding: 36px 12px 20px;
   color: var(--textMuted);
-  font-size: 0.82rem;
+  font-size: 0.8125rem;
+}
+footer a {
+  display: inline-block;
+  padding: 13px 0;
+  color: inherit;
+  text-decoration: none;
+}
+footer a:hover {
+  text-decoration: underline;
 }

@@ -1,0 +1,42 @@
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { items, links, locations, pages } from '../../db/schema/index.ts';
+import { getLinkStatus, type LinkSchedule } from '../links/status.ts';
+
+export type ProfileContent = Awaited<ReturnType<typeof loadProfileContent>>;
+
+/** Returns the first start or end after `now`, or null when the set of live links is final. */
+function findNextScheduleChange(schedules: LinkSchedule[], now: Date): Date | null {
+  const futureTimes = schedules
+    .flatMap(({ startsAt, endsAt }) => [startsAt, endsAt])
+    .flatMap((instant) => (instant && instant > now ? instant.getTime() : []));
+  return futureTimes.length > 0 ? new Date(Math.min(...futureTimes)) : null;
+}
+
+/** Loads only what visitors may see at `now`, in public order. Coordinates are never selected. */
+export async function loadProfileContent(database: Database, profileId: string, now: Date) {
+  const [linkRows, itemRows, pageRows, [address]] = await Promise.all([
+    database
+      .select()
+      .from(links)
+      .where(and(eq(links.profileId, profileId), isNull(links.deletedAt)))
+      .orderBy(desc(links.starred), links.position),
+    database
+      .select()
+      .from(items)
+      .where(and(eq(items.profileId, profileId), eq(items.visible, true)))
+      .orderBy(items.position),
+    database.select().from(pages).where(eq(pages.profileId, profileId)).orderBy(pages.position),
+    database
+      .select({ line1: locations.line1, city: locations.city, country: locations.country })
+      .from(locations)
+      .where(and(eq(locations.profileId, profileId), eq(locations.showPublic, true))),
+  ]);
+  return {
+    links: linkRows.filter((link) => getLinkStatus(link, now) === 'live'),
+    items: itemRows,
+    pages: pageRows,
+    address,
+    expiresAt: findNextScheduleChange(linkRows, now),
+  };
+}

@@ -1,0 +1,27 @@
+import { sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { getOnlyRow, type Database } from '../../db/database.ts';
+import { visitorSalts } from '../../db/schema/index.ts';
+import { generateToken } from '../../lib/secrets.ts';
+
+/** The first process to insert a salt for `day` wins; the no-op update returns it to the others. */
+async function upsertSalt(database: Database, day: string): Promise<string> {
+  const rows = await database
+    .insert(visitorSalts)
+    .values({ day, salt: generateToken() })
+    .onConflictDoUpdate({ target: visitorSalts.day, set: { day: sql`excluded.day` } })
+    .returning();
+  return getOnlyRow(rows).salt;
+}
+
+/** Holds the salt of one UTC day in memory: the next day's replaces it. */
+export function createSaltStore(database: Database) {
+  const cache = new LRUCache<string, string>({
+    max: 1,
+    fetchMethod: (day) => upsertSalt(database, day),
+    ignoreFetchAbort: true,
+  });
+  return {
+    getSalt: (now: Date) => cache.forceFetch(now.toISOString().slice(0, 'YYYY-MM-DD'.length)),
+  };
+}
