@@ -10,13 +10,25 @@ export interface TextRule {
 
 export type TextViolation = 'required' | 'too_long' | 'too_large';
 
+/**
+ * NFC, except that a run of more than 30 combining marks (the bound of UAX #15's Stream-Safe Text
+ * Format) stays as it is: sorting a run takes quadratic time and would block the event loop.
+ */
+function composeText(text: string): string {
+  // The capturing group puts the long runs at the odd indexes.
+  return text
+    .split(/(\p{M}{31,})/u)
+    .map((part, index) => (index % 2 === 0 ? part.normalize('NFC') : part))
+    .join('');
+}
+
 export function normalizeText(text: string, { multiline }: Pick<TextRule, 'multiline'>): string {
-  const normalizedText = text
+  const printableText = text
     .toWellFormed()
     .replace(/\r\n|[\r\u2028\u2029]/g, '\n')
     .replaceAll('\t', ' ')
-    .replace(/(?!\n)\p{Cc}/gu, '')
-    .normalize('NFC')
+    .replace(/(?!\n)\p{Cc}/gu, '');
+  const normalizedText = composeText(printableText)
     .replace(/\n\s*\n/g, '\n\n')
     .trim();
   return multiline ? normalizedText : normalizedText.replace(/\n+/g, ' ');
