@@ -1,23 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import express from 'express';
 import sharp from 'sharp';
-import supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
 import { images } from '../../db/schema/index.ts';
 import { limits } from '../../limits.ts';
 import { createOwnedResources } from '../../test/owned-resources.ts';
 import { startTestServer } from '../../test/test-server.ts';
-import { createMediaRouter } from './public-routes.ts';
 
 const server = await startTestServer();
-const site = supertest(express().use(createMediaRouter(server)));
 const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'blue' } })
   .png()
   .toBuffer();
 const textFile = Buffer.from('Opening hours');
 
-const getImage = (url) => site.get(new URL(url).pathname);
+const getImage = (url) => server.site.get(new URL(url).pathname);
 const countImages = (profileId) => server.database.$count(images, eq(images.profileId, profileId));
 const padPng = (byteCount) => Buffer.concat([png], byteCount);
 
@@ -107,7 +103,7 @@ test('deleting a profile deletes its images', async () => {
 });
 
 test.each([randomUUID(), 'logo.webp'])('/media/%s is 404', async (id) => {
-  expect((await site.get(`/media/${id}`)).status).toBe(404);
+  expect((await server.site.get(`/media/${id}`)).status).toBe(404);
 });
 
 describe('the multipart body', async () => {

@@ -154,6 +154,7 @@ describe.each(lists)('$name', ({ name, limit, textField, buildBody }) => {
     ['a missing id', (ids) => [ids[1]], 'order_stale'],
     ['an additional id', (ids) => [ids[1], ids[0], randomUUID()], 'order_stale'],
     ['a replaced id', (ids) => [ids[1], randomUUID()], 'order_stale'],
+    ['101 ids', () => Array.from({ length: 101 }, () => randomUUID()), 'validation_failed'],
     ['a duplicate id', (ids) => [ids[1], ids[1]], 'validation_failed'],
   ])('a reorder with %s is refused and changes nothing', async (_, buildOrder, code) => {
     const { ids, reorderEntries, listIds } = await createListClient(2);
