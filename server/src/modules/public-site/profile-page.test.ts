@@ -33,6 +33,8 @@ describe('the bio', () => {
     ['https://bakery.example/?a=1&b=2', ['https://bakery.example/?a=1&amp;b=2']],
     ['Order at example.com/rye', ['https://example.com/rye']],
     ['Write to hello@example.com.', ['mailto:hello@example.com']],
+    ['Big orders: hello@bakery.example.', ['mailto:hello@bakery.example']],
+    ['Follow @rye.ember, buns 2@3.50', []],
     ['javascript:alert(1) ftp://example.com file:///etc/hosts', []],
     ['Open 7.30 till 12.00, e.g. Mondays', []],
   ])('%s links to %j', async (bio, expectedLinks) => {

@@ -46,9 +46,9 @@ function buildItemCard(config: Config, item: ProfileContent['items'][number]) {
   };
 }
 
-function listAddressParts(address: ProfileContent['address']): string[] {
-  if (!address) return [];
-  return [address.line1, address.city, getCountryName(address.country)].filter(Boolean);
+function formatAddress(address: ProfileContent['address']): string {
+  if (!address) return '';
+  return [address.line1, address.city, getCountryName(address.country)].filter(Boolean).join(', ');
 }
 
 /**
@@ -89,7 +89,7 @@ export function renderProfilePage(
           ? { title, bodyLines: parseRichText(body) }
           : { title, href: `/${profile.handle}/${slug}` },
       ),
-      addressParts: listAddressParts(content.address),
+      address: formatAddress(content.address),
     },
   });
 }

@@ -17,8 +17,7 @@
   margin-top: 24px;
   padding: 16px 20px;
   border-radius: var(--radius);
-  background: var(--emphasis);
-  color: var(--onEmphasis);
+  background: var(--stripeAlternate);
 }
 .steps {
   display: grid;
