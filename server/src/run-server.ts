@@ -2,16 +2,19 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { closeDependencies, type Dependencies } from './dependencies.ts';
+import { startJobRunner } from './jobs/job-runner.ts';
+import { scheduledJobs } from './jobs/scheduled-jobs.ts';
 
-/** Listens until SIGTERM or SIGINT, then finishes the requests in flight and disconnects. */
+/** Runs until SIGTERM or SIGINT, then finishes the requests and jobs in flight and disconnects. */
 export async function runServer(app: RequestListener, dependencies: Dependencies): Promise<void> {
   const { config, logger } = dependencies;
   const server = createServer(app).listen(config.PORT, config.HOST);
   await once(server, 'listening');
   logger.info({ port: (server.address() as AddressInfo).port }, 'Listening');
+  const jobRunner = startJobRunner(dependencies, scheduledJobs);
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info('Shutting down');
-  await server[Symbol.asyncDispose]();
+  await Promise.all([server[Symbol.asyncDispose](), jobRunner.stop()]);
   await closeDependencies(dependencies);
 }

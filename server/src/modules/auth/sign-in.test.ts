@@ -96,6 +96,21 @@ describe('requesting a code', () => {
     expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
   });
 
+  test.each([
+    ['2001:db8:ffff:1::1', '2001:db8:ffff:1:abcd::2', 429],
+    ['2001:db8:ffff:2::1', '2001:db8:ffff:3::1', 204],
+    ['192.0.2.2', '::ffff:192.0.2.2', 429],
+    ['::ffff:192.0.2.3', '::ffff:192.0.2.4', 204],
+  ])(
+    'after 60 requests from %s, one from %s answers %i',
+    async (firstAddress, secondAddress, expectedStatus) => {
+      const email = createUniqueEmail();
+      for (let index = 0; index < 60; index++) await requestCode(email, firstAddress);
+
+      expect((await requestCode(email, secondAddress)).status).toBe(expectedStatus);
+    },
+  );
+
   test('an SMTP failure answers 503 and allows a resend at once', async () => {
     const email = createUniqueEmail();
     failNextMail(email);
