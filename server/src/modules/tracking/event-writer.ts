@@ -4,7 +4,7 @@ import { createBatchLoader } from '../../lib/batch-loader.ts';
 
 export type NewEvent = Omit<typeof events.$inferSelect, 'id'>;
 
-// The join drops the events of a deleted profile, which would otherwise fail the whole batch on the
+// The filter drops the events of a deleted profile, which would otherwise fail the whole batch on the
 // foreign key. FOR KEY SHARE makes that hold for a deletion that has not committed yet.
 const INSERT_EVENTS_SQL = `
   insert into events (profile_id, kind, link_id, visitor_hash, country, city, device, at)
@@ -13,16 +13,16 @@ const INSERT_EVENTS_SQL = `
     "profileId" uuid, kind event_kind, "linkId" uuid, "visitorHash" text,
     country text, city text, device device_type, at timestamptz
   )
-  join profiles on profiles.id = batch."profileId"
-  for key share of profiles`;
+  where batch."profileId" in (select id from profiles where id = any($2) for key share)`;
 
 /** `writeEvent` resolves once the batch that holds `event` is committed. */
 export function createEventWriter(database: Database) {
   const loader = createBatchLoader(async (batch: readonly NewEvent[]) => {
+    const profileIds = new Set(batch.map((event) => event.profileId));
     await database.$client.query({
       name: 'insert_events',
       text: INSERT_EVENTS_SQL,
-      values: [JSON.stringify(batch)],
+      values: [JSON.stringify(batch), [...profileIds]],
     });
     return batch.map(() => undefined);
   });

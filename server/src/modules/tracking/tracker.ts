@@ -1,15 +1,13 @@
 import { hash } from 'node:crypto';
 import type { Request } from 'express';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Dependencies } from '../../dependencies.ts';
-import { consumePoint } from '../../http/rate-limit.ts';
 import { createEventWriter, type NewEvent } from './event-writer.ts';
 import { createSaltStore } from './salts.ts';
 import { classifyUserAgent } from './user-agent.ts';
+import { createVisitorLimiter } from './visitor-limiter.ts';
 
 type EventTarget = Pick<NewEvent, 'profileId' | 'kind' | 'linkId'>;
 
-const EVENTS_PER_VISITOR_PER_MINUTE = 60;
 const PURPOSE_HEADERS = ['sec-purpose', 'purpose', 'x-purpose', 'x-moz'];
 const SPECULATIVE_PURPOSE_PATTERN = /prefetch|prerender|preview/i;
 // A dual-stack socket reports an IPv4 client as ::ffff:a.b.c.d.
@@ -22,11 +20,7 @@ function isSpeculativeRequest(request: Request): boolean {
 export function createTracker({ database, geoLocator, clock, logger }: Dependencies) {
   const saltStore = createSaltStore(database);
   const eventWriter = createEventWriter(database);
-  const visitorLimiter = new RateLimiterMemory({
-    keyPrefix: '',
-    points: EVENTS_PER_VISITOR_PER_MINUTE,
-    duration: 60,
-  });
+  const visitorLimiter = createVisitorLimiter(clock);
 
   async function writeEventIfCounted(request: Request, target: EventTarget): Promise<void> {
     if (request.method !== 'GET' || isSpeculativeRequest(request)) return;
@@ -37,8 +31,7 @@ export function createTracker({ database, geoLocator, clock, logger }: Dependenc
     const at = clock.now();
     const ipAddress = (request.ip ?? '').replace(IPV4_MAPPED_PREFIX_PATTERN, '');
     const visitorHash = hash('sha256', ipAddress + userAgent + (await saltStore.getSalt(at)));
-    const isRateLimited = (await consumePoint(visitorLimiter, visitorHash)) !== null;
-    if (isRateLimited) return;
+    if (!visitorLimiter.tryConsume(visitorHash)) return;
 
     const { country, city } = geoLocator.locateAddress(ipAddress);
     const { profileId, kind, linkId } = target;
