@@ -3,7 +3,7 @@ import { accentColors } from '../src/modules/appearance/accents.ts';
 
 export interface Drawing {
   background: string;
-  /** SVG elements on a 100 × 100 canvas. A wide crop keeps y from 22 to 78. */
+  /** SVG elements on a 100 × 100 canvas. */
   shapes: string;
 }
 
