@@ -5,12 +5,11 @@ import { startTestServer } from '../../test/test-server.ts';
 import { appearanceOptions, resolvePageColors } from '../appearance/service.ts';
 
 const server = await startTestServer();
-const imageFile = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-  .png()
-  .toBuffer();
 
-async function uploadImage(owner, path) {
-  return (await owner.api.post(path).attach('file', imageFile, 'image.png').expect(200)).body;
+async function uploadImage(owner, path, background = 'red') {
+  const image = sharp({ create: { width: 8, height: 8, channels: 4, background } });
+  const request = owner.api.post(path).attach('file', await image.png().toBuffer(), 'image.png');
+  return (await request.expect(200)).body;
 }
 
 describe('the header', () => {
@@ -23,6 +22,16 @@ describe('the header', () => {
     expect(html).toContain(`<img class="logo" src="${logoUrl}"`);
     expect(html).toContain(`<link rel="icon" type="image/webp" href="${logoUrl}">`);
     expect(html).toContain(`<meta property="og:image" content="${logoUrl}">`);
+  });
+
+  test.each([
+    ['red', 'url(data:image/webp;base64,'],
+    ['transparent', 'none'],
+  ])('with a %s logo has the placeholder %s', async (background, expectedValue) => {
+    const owner = await createPublicProfile(server);
+    await uploadImage(owner, `${owner.profilePath}/logo`, background);
+
+    expect(await owner.fetchHtml()).toContain(`--logoPlaceholder:${expectedValue}`);
   });
 
   test('shows the whole first grapheme without a logo', async () => {

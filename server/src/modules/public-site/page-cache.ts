@@ -31,7 +31,7 @@ async function renderPage(
   if (!profile) return undefined;
 
   if (slug === undefined) {
-    const content = await loadProfileContent(database, profileId, clock.now());
+    const content = await loadProfileContent(database, profile, clock.now());
     const document = encodeDocument(renderProfilePage(config, profile, content));
     return { document, expiresAt: content.expiresAt };
   }

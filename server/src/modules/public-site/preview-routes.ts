@@ -19,7 +19,7 @@ export const previewRoutes = [
     async ({ database, config, clock }, { session, params }) => {
       const key = { accountId: session.accountId, profileId: params.id };
       const profile = await getOwnedProfile(database, key);
-      const content = await loadProfileContent(database, profile.id, clock.now());
+      const content = await loadProfileContent(database, profile, clock.now());
       return renderProfilePage(config, profile, content, { isPreview: true }).html;
     },
   ),

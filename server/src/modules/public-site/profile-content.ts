@@ -2,6 +2,8 @@ import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { items, links, locations, pages } from '../../db/schema/index.ts';
 import { getLinkStatus, type LinkSchedule } from '../links/status.ts';
+import type { ProfileRow } from '../profiles/ownership.ts';
+import { loadLogoPlaceholder } from './logo-placeholder.ts';
 
 export type ProfileContent = Awaited<ReturnType<typeof loadProfileContent>>;
 
@@ -14,8 +16,9 @@ function findNextScheduleChange(schedules: LinkSchedule[], now: Date): Date | nu
 }
 
 /** Loads only what visitors may see at `now`, in public order. Coordinates are never selected. */
-export async function loadProfileContent(database: Database, profileId: string, now: Date) {
-  const [linkRows, itemRows, pageRows, [address]] = await Promise.all([
+export async function loadProfileContent(database: Database, profile: ProfileRow, now: Date) {
+  const profileId = profile.id;
+  const [linkRows, itemRows, pageRows, [address], logoPlaceholderUrl] = await Promise.all([
     database
       .select()
       .from(links)
@@ -31,12 +34,14 @@ export async function loadProfileContent(database: Database, profileId: string, 
       .select({ line1: locations.line1, city: locations.city, country: locations.country })
       .from(locations)
       .where(and(eq(locations.profileId, profileId), eq(locations.showPublic, true))),
+    loadLogoPlaceholder(database, profile.logoImageId),
   ]);
   return {
     links: linkRows.filter((link) => getLinkStatus(link, now) === 'live'),
     items: itemRows,
     pages: pageRows,
     address,
+    logoPlaceholderUrl,
     expiresAt: findNextScheduleChange(linkRows, now),
   };
 }

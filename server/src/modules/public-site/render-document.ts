@@ -22,6 +22,7 @@ interface DocumentOptions {
   appearance: Appearance;
   /** The icon and the Open Graph image. */
   logoUrl?: string | null;
+  logoPlaceholderUrl?: string | null;
   /** Present on pages that search engines and chat apps should describe. */
   metadata?: { canonicalUrl: string; description: string };
   /** Present on pages that show an owner's content. */
@@ -57,6 +58,7 @@ export function renderDocument(config: Config, options: DocumentOptions): HtmlDo
     ...colors,
     radius: `${appearanceOptions.buttonRadii[buttonShape]}px`,
     colorScheme: theme === 'light' ? 'light' : 'dark',
+    logoPlaceholder: options.logoPlaceholderUrl ? `url(${options.logoPlaceholderUrl})` : 'none',
   });
   const styles = [
     `:root{${variables.map(([name, value]) => `--${name}:${value}`).join(';')}}`,

@@ -69,6 +69,7 @@ export function renderProfilePage(
     title: identity.name,
     appearance: profile,
     logoUrl: identity.logoUrl,
+    logoPlaceholderUrl: content.logoPlaceholderUrl,
     metadata: {
       canonicalUrl,
       description: createExcerpt(profile.bio || profile.tagline, textRules.bio.maxLength),

@@ -2,9 +2,14 @@
   box-sizing: border-box;
   margin: 0;
 }
-/* A pseudo-element with `content` and `--icon` draws that icon in the text color. */
-::before,
-::after {
+/* These draw their `--icon` in the text color. */
+.address::before,
+.back::before,
+.item-image::before,
+.logo::before,
+.page-row::after,
+button::before,
+button::after {
   flex: none;
   mask: var(--icon) center / contain no-repeat;
   background: currentColor;
@@ -70,7 +75,7 @@ main {
   font-weight: 700;
 }
 img.logo {
-  background: var(--surface);
+  background: var(--logoPlaceholder) center / cover var(--surface);
 }
 /* Clipping keeps stacked combining marks inside their own line. */
 h1,

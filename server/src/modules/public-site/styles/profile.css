@@ -8,17 +8,13 @@ h2 {
   text-align: start;
 }
 .links {
-  display: grid;
-  gap: 10px;
   margin-top: 18px;
 }
 .links a {
-  display: grid;
-  grid-template-columns: 18px minmax(0, 1fr) 18px;
-  align-items: center;
-  gap: 10px;
-  min-height: 56px;
-  padding: 10px 17px;
+  position: relative;
+  display: block;
+  margin-top: 10px;
+  padding: 15.5px 45px;
   border: 1px solid var(--border);
   border-radius: var(--radius);
   box-shadow: 0 1px 2px #0000000d;
@@ -29,22 +25,34 @@ h2 {
   -webkit-tap-highlight-color: #0000;
 }
 .links span {
-  grid-column: 2;
+  display: block;
 }
 .links .starred {
   border-color: #0000;
   background: var(--emphasis);
   color: var(--onEmphasis);
 }
-.starred::before {
-  --icon: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path stroke='black' stroke-width='2' stroke-linejoin='round' d='m12 3 2.8 6 6.4.7-4.8 4.4 1.3 6.4-5.7-3.2-5.7 3.2 1.3-6.4-4.8-4.4 6.4-.7z'/></svg>");
+/* Clip paths paint sooner than SVG masks, which matters above the fold. */
+.starred::before,
+.links a::after {
   content: '';
+  position: absolute;
+  top: calc(50% - 9px);
+  width: 18px;
   height: 18px;
+  background: currentColor;
+}
+.starred::before {
+  left: 17px;
+  clip-path: path(
+    'M6.4 6L8.2 2.2Q9 0.6 9.8 2.2L11.6 6L15.8 6.6Q17.6 6.8 16.3 8.1L13.3 11L14 15.1Q14.3 16.9 12.7 16L9 14.1L5.3 16Q3.7 16.9 4 15.1L4.7 11L1.7 8.1Q0.4 6.8 2.2 6.6z'
+  );
 }
 .links a::after {
-  --icon: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path fill='none' stroke='black' stroke-width='2.2' stroke-linecap='round' stroke-linejoin='round' d='M6 18 18 6M8 6h10v10'/></svg>");
-  content: '';
-  height: 18px;
+  right: 17px;
+  clip-path: path(
+    'M6 3.6h7.5a.9.9 0 0 1 .9.9V12a.9.9 0 0 1-1.8 0V6.7l-7.45 7.45a.9.9 0 0 1-1.3-1.3L11.3 5.4H6a.9.9 0 0 1 0-1.8z'
+  );
 }
 .links a:active,
 .page-row:active {
