@@ -22,6 +22,11 @@ export function createApp(dependencies: Dependencies): Express {
       },
       // Images are embedded by the app and by link previews on other origins.
       crossOriginResourcePolicy: { policy: 'cross-origin' },
+      // These concern scripts, Flash or obsolete browsers, and each header costs time on every page.
+      originAgentCluster: false,
+      xDownloadOptions: false,
+      xPermittedCrossDomainPolicies: false,
+      xXssProtection: false,
     }),
   );
   app.use(

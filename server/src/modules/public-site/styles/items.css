@@ -9,6 +9,9 @@
 .with-images {
   grid-template-columns: repeat(auto-fill, minmax(max(8.25rem, 30%), 1fr));
 }
+.with-images:not(:has(li:nth-child(3))) {
+  grid-template-columns: 1fr 1fr;
+}
 /* Cards outside the viewport are not laid out, so 100 of them do not delay the first paint. */
 .items li {
   position: relative;
