@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.ts';
 import type { events } from '../../db/schema/index.ts';
 import { createBatchLoader } from '../../lib/batch-loader.ts';
 
-export type NewEvent = Omit<typeof events.$inferSelect, 'id'>;
+export type NewEvent = Omit<typeof events.$inferSelect, 'id' | 'visitorKey'>;
 
 // The filter drops the events of a deleted profile, which would otherwise fail the whole batch on the
 // foreign key. FOR KEY SHARE makes that hold for a deletion that has not committed yet.
