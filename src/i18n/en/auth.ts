@@ -1,0 +1,23 @@
+export const auth = {
+  appName: 'Awning',
+  slogan: 'Your bio, links and offers\nat one address.',
+  emailLabel: 'Email',
+  emailPlaceholder: 'you@example.com',
+  emailInvalid: 'Enter an email address like you@example.com',
+  continue: 'Continue',
+  noPassword: "We'll email you a 6-digit code. No password.",
+  codeTitle: 'Check your email',
+  codeSentTo: 'Enter the 6-digit code we sent to',
+  codeLabel: '6-digit code',
+  codeIncorrect_one: 'Code incorrect. 1 try left.',
+  codeIncorrect_other: 'Code incorrect. {{count}} tries left.',
+  verifying: 'Checking your code',
+  paste: 'Paste code',
+  nothingToPaste: "There's no code on your clipboard. Copy it from the email first.",
+  resend: 'Resend code',
+  resendIn: 'Resend in {{seconds}} s',
+  resent: 'Check your email for a new code',
+  noMailTitle: 'No email?',
+  noMailHelp:
+    'Check your spam folder and the address above. We send at most {{hourlyLimit}} codes an hour and {{dailyLimit}} a day; the latest one works for {{minutes}} minutes.',
+} as const;

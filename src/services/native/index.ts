@@ -1,0 +1,19 @@
+import type { PlatformServices } from '../types';
+import { subscribeToConnectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
+import { deviceAccountStore } from './deviceAccountStore';
+import { HtmlView } from './HtmlView';
+import { createImageFormData } from './imageFormData';
+import { createSecretStore } from './secretStore';
+import { sharePng, shareUrl } from './sharing';
+
+export const nativeServices: PlatformServices = {
+  sessionStore: createSecretStore('session'),
+  deviceAccountStore,
+  subscribeToConnectivity,
+  DateTimePicker,
+  HtmlView,
+  shareUrl,
+  sharePng,
+  createImageFormData,
+};

@@ -1,0 +1,18 @@
+import * as SecureStore from 'expo-secure-store';
+import type { SecretStore } from '../types';
+
+export function createSecretStore<Value>(
+  key: string,
+  extraOptions: SecureStore.SecureStoreOptions = {},
+): SecretStore<Value> {
+  // Readable when iOS starts the app in the background, and never restored onto another phone.
+  const options = {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    ...extraOptions,
+  };
+  return {
+    read: async () => JSON.parse((await SecureStore.getItemAsync(key, options)) ?? 'null'),
+    write: (value) => SecureStore.setItemAsync(key, JSON.stringify(value), options),
+    remove: () => SecureStore.deleteItemAsync(key, options),
+  };
+}

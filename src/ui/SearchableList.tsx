@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { matchesSearch } from '@/lib/search';
+import { spacing } from '@/theme';
+import { ChoiceRow } from './ChoiceRow';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+export interface SearchableOption {
+  value: string;
+  title: string;
+  subtitle?: string;
+}
+
+interface SearchableListProps {
+  searchLabel: string;
+  options: SearchableOption[];
+  selectedValue: string | undefined;
+  onSelect: (value: string) => void;
+}
+
+/** A single choice from a long list. Fills its parent: a full-height sheet or a card. */
+export function SearchableList({
+  searchLabel,
+  options,
+  selectedValue,
+  onSelect,
+}: SearchableListProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const matchingOptions = options.filter(({ title, subtitle = '' }) =>
+    matchesSearch(`${title} ${subtitle}`, searchText),
+  );
+  return (
+    <View style={styles.container}>
+      <View style={styles.search}>
+        <TextField
+          label={searchLabel}
+          isLabelHidden
+          placeholder={searchLabel}
+          value={searchText}
+          onChangeText={setSearchText}
+          leading={<Icon source={MagnifyingGlassIcon} size={18} color="textMuted" />}
+          autoCorrect={false}
+          autoCapitalize="none"
+          returnKeyType="search"
+        />
+      </View>
+      <FlashList
+        // A new search starts at the top of its results.
+        key={searchText}
+        data={matchingOptions}
+        extraData={selectedValue}
+        keyExtractor={(option) => option.value}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderItem={({ item: { value, title, subtitle } }) => (
+          <ChoiceRow
+            title={title}
+            subtitle={subtitle}
+            isSelected={value === selectedValue}
+            onSelect={() => onSelect(value)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text variant="secondary" color="textMuted" align="center" style={styles.empty}>
+            {t('common.noMatches')}
+          </Text>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  empty: { padding: spacing.xxl },
+});

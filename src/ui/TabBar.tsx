@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook, radii, sizes, spacing } from '@/theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TabBarProps {
+  tabs: { label: string; icon: IconComponent; isSelected: boolean; onPress: () => void }[];
+  /** The main action of the selected tab. */
+  action?: ReactNode;
+}
+
+export function TabBar({ tabs, action }: TabBarProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.lg) }]}>
+      <View role="tablist" style={styles.pill}>
+        {tabs.map(({ label, icon, isSelected, onPress }) => (
+          <Touchable
+            key={label}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Icon source={icon} size={24} color={isSelected ? 'primaryText' : 'text'} isFilled />
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'primaryText' : 'text'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    height: sizes.tabBar,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+  },
+  pill: {
+    flex: 1,
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.cardTop,
+    boxShadow: `0 8px 26px ${colors.shadow}, 0 0 0 1px ${colors.cardEdge}`,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  selectedTab: { backgroundColor: colors.primaryContainer },
+}));
