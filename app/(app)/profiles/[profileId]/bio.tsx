@@ -1,0 +1,5 @@
+import { BioScreen } from '@/features/bio/screens/BioScreen';
+
+export default function BioAndLinksRoute() {
+  return <BioScreen />;
+}

@@ -1,0 +1,103 @@
+import type * as Api from '@/api/generated';
+import { limits, patterns } from '@/api/generated/constants.gen';
+import { createFieldProblem, defineFakeRoute, FakeProblem } from '../route';
+import { generateId, type FakeState } from '../state';
+
+function parseEmail(text: string): string {
+  const email = text.trim().toLowerCase();
+  if (!new RegExp(patterns.email).test(email)) throw createFieldProblem('email', 'invalid');
+  return email;
+}
+
+function upsertAccount(state: FakeState, email: string): Api.Account {
+  const existingAccount = state.accounts.find((account) => account.email === email);
+  if (existingAccount) return existingAccount;
+  const createdAt = new Date().toISOString();
+  const account = {
+    id: generateId(),
+    email,
+    createdAt,
+    orgId: null,
+    deletionRequestedAt: null,
+    purgeAt: null,
+  };
+  state.accounts.push(account);
+  return account;
+}
+
+export function createFakeSession(
+  state: FakeState,
+  {
+    email,
+    deviceName = 'Unknown device',
+    appId = 'awning',
+    deviceToken = generateId(),
+  }: Omit<Api.CodeVerification, 'code'> & { deviceToken?: string },
+): Api.SignInResult {
+  const account = upsertAccount(state, email);
+  const token = generateId();
+  const lastActiveAt = new Date().toISOString();
+  state.sessions.push({
+    id: generateId(),
+    accountId: account.id,
+    token,
+    deviceToken,
+    deviceName,
+    appId,
+    lastActiveAt,
+  });
+  return { token, deviceToken, account };
+}
+
+function redeemCode(state: FakeState, email: string, code: string): void {
+  const storedCode = state.codesByEmail.get(email);
+  if (!storedCode || Date.now() >= storedCode.sentAt + limits.codeLifetimeSeconds * 1000) {
+    throw new FakeProblem(410, 'code_expired');
+  }
+  if (storedCode.code === code && storedCode.failedAttemptCount < limits.codeMaxAttempts) {
+    state.codesByEmail.delete(email);
+    return;
+  }
+  storedCode.failedAttemptCount += 1;
+  const attemptsRemaining = limits.codeMaxAttempts - storedCode.failedAttemptCount;
+  throw attemptsRemaining > 0
+    ? new FakeProblem(400, 'code_invalid', { attemptsRemaining })
+    : new FakeProblem(429, 'too_many_attempts');
+}
+
+export const authRoutes = [
+  defineFakeRoute<Api.RequestCodeData, Api.RequestCodeResponses>(
+    'post',
+    '/auth/code',
+    204,
+    ({ state, body, onCodeSent }) => {
+      const email = parseEmail(body.email);
+      const lastSentAt = state.codesByEmail.get(email)?.sentAt ?? 0;
+      if (Date.now() < lastSentAt + limits.codeResendSeconds * 1000) return;
+      const code = Math.random().toFixed(limits.codeLength).slice(2);
+      state.codesByEmail.set(email, { code, sentAt: Date.now(), failedAttemptCount: 0 });
+      onCodeSent(email, code);
+    },
+  ),
+  defineFakeRoute<Api.VerifyCodeData, Api.VerifyCodeResponses>(
+    'post',
+    '/auth/verify',
+    200,
+    ({ state, body }) => {
+      const email = parseEmail(body.email);
+      redeemCode(state, email, body.code);
+      return createFakeSession(state, { ...body, email });
+    },
+  ),
+  defineFakeRoute<Api.LogOutData, Api.LogOutResponses>(
+    'post',
+    '/logout',
+    204,
+    ({ state, body, requireSession }) => {
+      const session = requireSession({ isDeletionPendingAllowed: true });
+      state.sessions = state.sessions.filter(({ id, accountId }) =>
+        body.scope === 'all' ? accountId !== session.accountId : id !== session.id,
+      );
+    },
+  ),
+];

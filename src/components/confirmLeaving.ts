@@ -1,0 +1,21 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { i18n } from '@/i18n';
+import { requestConfirmation } from '@/ui';
+
+export function confirmLeaving(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t('common.leaveTitle'),
+    message: i18n.t('common.leaveMessage'),
+    confirmLabel: i18n.t('common.leaveConfirm'),
+    cancelLabel: i18n.t('common.leaveCancel'),
+  });
+}
+
+/** While `hasChanges`, leaving by button, swipe or Android back asks first. */
+export function useLeaveConfirmation(hasChanges: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (await confirmLeaving()) navigation.dispatch(data.action);
+  });
+}

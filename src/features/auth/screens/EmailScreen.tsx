@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { describeError } from '@/api';
+import { FormTextField } from '@/components/FormTextField';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { useIsOnline } from '@/lib/useIsOnline';
+import { createStylesHook, sizes, spacing, useColors } from '@/theme';
+import { AwningStripes, Button, Card, Notice, Text } from '@/ui';
+import { isValidEmail, normalizeEmail } from '../input';
+import { sendCode } from '../pendingCode';
+
+// Keeps the error line and Continue above the keyboard.
+const CARET_CLEARANCE = 132;
+
+function EmailForm() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const form = useForm({ defaultValues: { email: '' } });
+  const [sendError, setSendError] = useState<string>();
+
+  const submitEmail = form.handleSubmit(async ({ email }) => {
+    setSendError(undefined);
+    try {
+      await sendCode(normalizeEmail(email));
+      router.navigate('/code');
+    } catch (error) {
+      setSendError(describeError(error));
+    }
+  });
+
+  return (
+    <Card>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('auth.emailLabel')}
+        placeholder={t('auth.emailPlaceholder')}
+        validate={(email) =>
+          isValidEmail(normalizeEmail(email)) ? undefined : t('auth.emailInvalid')
+        }
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={isOnline && !form.formState.isSubmitting ? submitEmail : undefined}
+      />
+      {sendError && <Notice tone="error" message={sendError} />}
+      <Button
+        label={t('auth.continue')}
+        onPress={submitEmail}
+        isBusy={form.formState.isSubmitting}
+        isDisabled={!isOnline}
+      />
+    </Card>
+  );
+}
+
+export function EmailScreen() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={CARET_CLEARANCE}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.screen}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+    >
+      <AwningStripes
+        height={insets.top + height * 0.18}
+        stripeCount={width > sizes.contentMaxWidth ? 13 : 7}
+        color={colors.stripe}
+        alternateColor={colors.stripeAlternate}
+      />
+      <View style={styles.column}>
+        <View style={styles.introduction}>
+          <Text role="heading" variant="display">
+            {t('auth.appName')}
+          </Text>
+          <Text color="textMuted" style={styles.slogan}>
+            {t('auth.slogan')}
+          </Text>
+        </View>
+        <OfflineBanner />
+        <EmailForm />
+        <Text variant="secondary" color="textMuted" align="center">
+          {t('auth.noPassword')}
+        </Text>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.cardGap,
+    paddingHorizontal: spacing.lg,
+  },
+  introduction: {
+    gap: spacing.sm,
+    marginTop: spacing.section,
+    marginBottom: spacing.md,
+    paddingHorizontal: 6,
+  },
+  slogan: { fontSize: 19, lineHeight: 26 },
+}));

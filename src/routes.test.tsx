@@ -1,0 +1,34 @@
+// Renders every route in every state; src/test/setup.ts fails a test on any console output.
+import { screen } from '@testing-library/react-native';
+import { appRoutes, fillRoutePattern } from '@/test/routes';
+import { addSampleContent } from '@/test/sampleContent';
+import { advanceTime, createTestApp } from '@/test/testApp';
+
+const stateArrangements = {
+  'with data': (app, profile) => addSampleContent(app.state, profile),
+  empty: () => {},
+  failing: (app) => app.failRequests(/./),
+  offline: (app) => app.setSwitches({ isOffline: true }),
+};
+
+describe.each(appRoutes)('$pattern', ({ pattern, isSignedOut }) => {
+  test.each(Object.keys(stateArrangements))('renders %s', async (stateName) => {
+    const app = createTestApp({ isSignedIn: !isSignedOut });
+    const profile = app.addProfile();
+    await stateArrangements[stateName](app, profile);
+    const params = {
+      profileId: profile.id,
+      linkId: 'link-1',
+      itemId: 'item-1',
+      pageId: 'page-1',
+      policyId: 'privacy',
+    };
+
+    await app.launch(fillRoutePattern(pattern, params));
+    await advanceTime(3000);
+
+    expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
+    expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+  });
+});
