@@ -1,1 +1,11 @@
-export const images = {} as const;
+export const images = {
+  choose: 'Choose image',
+  change: 'Change',
+  remove: 'Remove',
+  pendingUpload: 'Uploads when you save',
+  pendingRemoval: 'Removed when you save',
+  uploading: 'Uploading',
+  uploadProgress: 'Uploading {{percent}}%',
+  uploadFailed: "This image didn't upload. Tap Retry.",
+  unreadable: "That image can't be opened. Choose another.",
+} as const;

@@ -1,11 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { textRules, type Profile } from '@/api';
-import { useProfileQuery, useUpdateProfile } from '@/api/profileCache';
+import { deleteLogo, textRules, uploadLogo, type Profile } from '@/api';
+import { patchCachedProfile, useProfileQuery, useUpdateProfile } from '@/api/profileCache';
+import { FormImageField, IMAGE_FIELD_SIZE } from '@/components/FormImageField';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
+import { ProfileLogo } from '@/components/ProfileLogo';
 import { QueryGate } from '@/components/QueryGate';
+import { useImageField } from '@/components/useImageField';
 import { pickChangedValues } from '@/lib/forms';
 import { normalizeText } from '@/lib/text';
 import { Card, Notice, SkeletonFields } from '@/ui';
@@ -15,8 +18,14 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
   const isPublishing = useLocalSearchParams().intent === 'publish';
   const update = useUpdateProfile(profile.id);
   const form = useForm({
-    defaultValues: { displayName: profile.displayName, tagline: profile.tagline },
+    defaultValues: {
+      logoUrl: profile.logoUrl,
+      displayName: profile.displayName,
+      tagline: profile.tagline,
+    },
   });
+  const logoField = useImageField(form, 'logoUrl');
+  const publishLabel = isPublishing ? t('identity.saveAndPublish') : undefined;
 
   function validateDisplayName(displayName: string) {
     const isRequired = isPublishing || profile.status === 'live';
@@ -24,21 +33,38 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
     return isRequired && isEmpty ? t('identity.displayNameRequired') : undefined;
   }
 
+  // The logo goes first: if its upload fails, the profile is still unchanged.
+  async function saveIdentity() {
+    const path = { id: profile.id };
+    const logoResponse = await logoField.saveChange({
+      upload: (options) => uploadLogo({ path, ...options }),
+      remove: () => deleteLogo({ path }),
+    });
+    if (logoResponse) await patchCachedProfile(profile.id, { logoUrl: logoResponse.data.logoUrl });
+    const { displayName, tagline } = pickChangedValues(form);
+    await update.mutateAsync({ displayName, tagline, status: isPublishing ? 'live' : undefined });
+  }
+
   return (
     <FormScreen
       title={t('identity.title')}
       form={form}
       cachedAt={cachedAt}
-      onSave={() =>
-        update.mutateAsync({
-          ...pickChangedValues(form),
-          status: isPublishing ? 'live' : undefined,
-        })
-      }
-      saveLabel={isPublishing ? t('identity.saveAndPublish') : undefined}
+      onSave={saveIdentity}
+      saveLabel={logoField.hasUploadFailed ? t('common.retry') : publishLabel}
       savedMessage={isPublishing ? t('profiles.dashboard.publishedToast') : undefined}
     >
       {isPublishing && <Notice message={t('identity.publishNotice')} />}
+      <Card>
+        <FormImageField
+          field={logoField}
+          label={t('identity.logo')}
+          hint={t('identity.logoHint')}
+          placeholder={
+            <ProfileLogo profile={{ ...profile, logoUrl: null }} size={IMAGE_FIELD_SIZE} />
+          }
+        />
+      </Card>
       <Card>
         <FormTextField
           control={form.control}
