@@ -27,6 +27,8 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 // FlashList measures native views, and the Jest setup that this version ships is broken.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+// Dragging needs worklets and native measurements; the end-to-end tests use the real library.
+jest.mock('react-native-sortables', () => require('./sortablesMock'));
 
 const consoleMessages = [];
 for (const level of ['error', 'warn']) {

@@ -1,6 +1,11 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, sizes, spacing, useColors } from '@/theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -18,6 +23,11 @@ export interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
 }
 
 const DEFAULT_CARET_CLEARANCE = 56;
+
+/** The scroll view of the enclosing `Screen`, for content that scrolls it during a drag. */
+export const ScreenScrollContext = createContext<
+  AnimatedRef<KeyboardAwareScrollViewRef> | undefined
+>(undefined);
 
 export function useRefreshControl(onRefresh: ScreenProps['onRefresh']) {
   const colors = useColors();
@@ -47,6 +57,7 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const [footerHeight, setFooterHeight] = useState(0);
   const tabBarSpace = headerProps.isTab ? sizes.tabBar + spacing.lg : 0;
   const paddingBottom = spacing.xxl + tabBarSpace + (footer ? 0 : insets.bottom);
@@ -60,13 +71,14 @@ export function Screen(props: ScreenProps) {
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={caretClearance + (footer ? footerHeight : 0)}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.scrollContent, { paddingBottom }]}
         >
           {banner}
-          {children}
+          <ScreenScrollContext value={scrollRef}>{children}</ScreenScrollContext>
         </KeyboardAwareScrollView>
       ) : (
         <View

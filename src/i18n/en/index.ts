@@ -9,6 +9,7 @@ export * from './identity';
 export * from './images';
 export * from './items';
 export * from './links';
+export * from './lists';
 export * from './pages';
 export * from './privacy';
 export * from './profiles';

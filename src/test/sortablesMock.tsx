@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+
+function Grid({ data, keyExtractor, renderItem }) {
+  return data.map((item, index) => (
+    <View key={keyExtractor(item)}>{renderItem({ item, index })}</View>
+  ));
+}
+
+export const useItemContext = () => ({ activationAnimationProgress: { value: 0 } });
+
+export default { Grid, Handle: View };
