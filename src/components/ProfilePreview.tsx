@@ -46,18 +46,21 @@ interface ProfilePreviewProps extends PropsWithChildren {
   /** `bio` must be normalised. */
   profile: Profile;
   options: AppearanceOptions;
+  /** Omits the bio and truncates the name and tagline, so that `children` stay in view. */
+  isCompact?: boolean;
 }
 
 /** The top of the public page, drawn natively. `children` follow the bio. */
-export function ProfilePreview({ profile, options, children }: ProfilePreviewProps) {
+export function ProfilePreview({ profile, options, isCompact, children }: ProfilePreviewProps) {
   const colors = findPageColors(options, profile);
+  const lineCount = isCompact ? 1 : undefined;
   return (
     <LinearGradient
       colors={[colors.backgroundTop, colors.backgroundBottom]}
       style={[styles.page, { borderColor: colors.border }]}
     >
       <AwningStripes
-        height={84}
+        height={isCompact ? 64 : 84}
         stripeCount={9}
         color={colors.stripe}
         alternateColor={colors.stripeAlternate}
@@ -71,15 +74,25 @@ export function ProfilePreview({ profile, options, children }: ProfilePreviewPro
             initialColor={colors.onEmphasis}
           />
         </View>
-        <Text variant="title" align="center" style={{ color: colors.text }}>
+        <Text
+          variant="title"
+          align="center"
+          numberOfLines={lineCount}
+          style={{ color: colors.text }}
+        >
           {getProfileName(profile)}
         </Text>
         {profile.tagline ? (
-          <Text variant="secondary" align="center" style={{ color: colors.textMuted }}>
+          <Text
+            variant="secondary"
+            align="center"
+            numberOfLines={lineCount}
+            style={{ color: colors.textMuted }}
+          >
             {profile.tagline}
           </Text>
         ) : null}
-        {profile.bio ? (
+        {profile.bio && !isCompact ? (
           <View style={styles.bio}>
             {profile.bio.split('\n').map((line, index) => (
               <BioLine key={index} line={line} colors={colors} />

@@ -1,1 +1,21 @@
-export const appearance = {} as const;
+export const appearance = {
+  title: 'Appearance',
+  previewLabel: 'Preview of your page: {{summary}}',
+  theme: 'Theme',
+  themes: { light: 'Light', dark: 'Dark', brand: 'Brand' },
+  accent: 'Accent colour',
+  accents: {
+    cobalt: 'Cobalt',
+    terracotta: 'Terracotta',
+    teal: 'Teal',
+    violet: 'Violet',
+    berry: 'Berry',
+    forest: 'Forest',
+    ochre: 'Ochre',
+    charcoal: 'Charcoal',
+  },
+  buttonShape: 'Button shape',
+  buttonShapes: { rounded: 'Rounded', square: 'Square', pill: 'Pill' },
+  sampleStarredLink: 'A starred link',
+  sampleLink: 'Another link',
+} as const;

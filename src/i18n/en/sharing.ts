@@ -1,1 +1,19 @@
-export const sharing = {} as const;
+export const sharing = {
+  share: 'Share',
+  title: 'Share your page',
+  qrCode: 'QR code for {{address}}',
+  copy: 'Copy',
+  copied: 'Link copied',
+  shareLink: 'Share link',
+  shareQrImage: 'Share QR image',
+  shareFailed: "That couldn't be shared. Please try again.",
+  openLinkFailed: 'No app on this phone can open that link.',
+  draftTitle: 'Publish your page first',
+  draftMessage: 'Nobody else can open {{address}} while it is a draft.',
+  publish: 'Publish',
+  previewTitle: 'Preview',
+  previewButton: 'Preview page',
+  previewLabel: 'Your public page',
+  previewDraft: 'Only you can see this until you publish.',
+  previewStale: 'Your latest changes may be missing',
+} as const;

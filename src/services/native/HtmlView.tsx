@@ -1,17 +1,20 @@
-import { Linking } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 import { useColors } from '@/theme';
+import { showToast } from '@/ui';
 import type { HtmlViewProps } from '../types';
 
 export function HtmlView({ html, baseUrl = 'about:blank', label }: HtmlViewProps) {
+  const { t } = useTranslation();
   const colors = useColors();
 
   function handleNavigation({ url, navigationType }: WebViewNavigation): boolean {
-    // iOS also asks about the initial load; Android asks only about followed links.
-    const isOwnDocument =
-      url.startsWith(`${baseUrl}#`) || (url === baseUrl && navigationType !== 'click');
-    if (!isOwnDocument) void Linking.openURL(url);
-    return isOwnDocument;
+    // Android asks only about followed links, and reports each of them as 'other'.
+    const isInitialLoad = Platform.OS === 'ios' && navigationType === 'other';
+    if (isInitialLoad || url.startsWith(`${baseUrl}#`)) return true;
+    Linking.openURL(url).catch(() => showToast(t('sharing.openLinkFailed'), 'error'));
+    return false;
   }
 
   return (

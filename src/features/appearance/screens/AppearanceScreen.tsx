@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getAppearanceOptionsOptions, type AppearanceOptions, type Profile } from '@/api';
+import { useProfileQuery, useUpdateProfile } from '@/api/profileCache';
+import { FormScreen } from '@/components/FormScreen';
+import { ProfilePreview } from '@/components/ProfilePreview';
+import { QueryGate } from '@/components/QueryGate';
+import { pickChangedValues } from '@/lib/forms';
+import { radii } from '@/theme';
+import { SkeletonBlock, SkeletonFields } from '@/ui';
+import { AppearanceControls } from '../components/AppearanceControls';
+import { PreviewLinks } from '../components/PreviewLinks';
+import { describeAppearance, type Appearance } from '../describeAppearance';
+
+interface AppearanceFormProps {
+  profile: Profile;
+  options: AppearanceOptions;
+  cachedAt: number;
+}
+
+function AppearanceForm({ profile, options, cachedAt }: AppearanceFormProps) {
+  const { t } = useTranslation();
+  const update = useUpdateProfile(profile.id);
+  const { theme, accent, buttonShape } = profile;
+  const form = useForm<Appearance>({ defaultValues: { theme, accent, buttonShape } });
+  const previewProfile = { ...profile, ...useWatch({ control: form.control }) };
+  const summary = describeAppearance(previewProfile, options);
+  return (
+    <FormScreen
+      title={t('appearance.title')}
+      form={form}
+      cachedAt={cachedAt}
+      onSave={() => update.mutateAsync(pickChangedValues(form))}
+    >
+      <View accessible role="img" aria-label={t('appearance.previewLabel', { summary })}>
+        <ProfilePreview profile={previewProfile} options={options} isCompact>
+          <PreviewLinks profile={previewProfile} options={options} />
+        </ProfilePreview>
+      </View>
+      <AppearanceControls
+        options={options}
+        appearance={previewProfile}
+        onChange={(name, value) => form.setValue(name, value, { shouldDirty: true })}
+      />
+    </FormScreen>
+  );
+}
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={300} radius={radii.card} />
+    <SkeletonFields fieldCount={3} />
+  </>
+);
+
+export function AppearanceScreen() {
+  const { t } = useTranslation();
+  const profileQuery = useProfileQuery();
+  const optionsQuery = useQuery(getAppearanceOptionsOptions());
+  const gateProps = { title: t('appearance.title'), skeleton };
+  return (
+    <QueryGate query={profileQuery} {...gateProps}>
+      {(profile) => (
+        <QueryGate query={optionsQuery} {...gateProps}>
+          {(options) => (
+            <AppearanceForm
+              profile={profile}
+              options={options}
+              cachedAt={profileQuery.dataUpdatedAt}
+            />
+          )}
+        </QueryGate>
+      )}
+    </QueryGate>
+  );
+}
