@@ -28,7 +28,9 @@ function changeOpenSheetCount(delta: number): void {
 }
 
 const SHEET_INSET = spacing.sm;
-const enteringAnimation = FadeInDown.duration(MOTION_DURATION_MS).easing(Easing.out(Easing.quad));
+const enteringAnimation = FadeInDown.duration(MOTION_DURATION_MS).easing(
+  Easing.bezier(0, 0, 0.58, 1),
+);
 
 function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetProps) {
   const { t } = useTranslation();

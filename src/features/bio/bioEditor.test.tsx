@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { queryClient } from '@/api/queryClient';
 import { advanceTime, createTestApp, enterText, getButton, pressButton } from '@/test/testApp';
 import { appendFakeRevision } from '../../../dev/fakeApi/routes/bio';
@@ -20,6 +21,23 @@ async function refetchQueries() {
   await act(() => void queryClient.invalidateQueries());
   await advanceTime();
 }
+
+test('with the keyboard open, the counter and Save leave the scrolling content', async () => {
+  const isInScrollView = (element) =>
+    !!element && (element.type === 'RCTScrollView' || isInScrollView(element.parent));
+  const getClosedKeyboardState = useKeyboardState.getMockImplementation();
+  useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 260 }));
+  await openEditor();
+
+  await enterText('Bio', 'Closed');
+
+  useKeyboardState.mockImplementation(getClosedKeyboardState);
+  expect([getField(), screen.getByText('6/300'), getButton('Save')].map(isInScrollView)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
 
 describe('the counter', () => {
   test('is correct before the first keystroke', async () => {

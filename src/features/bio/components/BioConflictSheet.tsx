@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { listBioRevisionsOptions, textRules, type Profile } from '@/api';
 import { formatRecentInstant } from '@/lib/dates';
 import { describeTextViolation } from '@/lib/describeTextViolation';
-import { measureText } from '@/lib/text';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { Button, Notice, Sheet, Text } from '@/ui';
+import { measureBio } from '../editor/measureBio';
 import { hasConflict, type SavedBio } from '../editor/reducer';
 import { saveBioDraft } from '../editor/saveBioDraft';
 import { dispatchToBioEditor, useBioEditorState } from '../editor/store';
@@ -31,7 +31,7 @@ function ConflictButtons({ profile, text }: { profile: Profile; text: string }) 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const obstacle = isOnline
-    ? describeTextViolation(measureText(text, textRules.bio), textRules.bio)
+    ? describeTextViolation(measureBio(text), textRules.bio)
     : t('common.offline');
   return (
     <>

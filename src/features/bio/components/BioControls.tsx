@@ -1,9 +1,9 @@
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { useTranslation } from 'react-i18next';
-import { describeError, textRules, type Profile } from '@/api';
-import { measureText } from '@/lib/text';
+import { describeError, type Profile } from '@/api';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { Button, ButtonRow, Notice, useAnnouncement } from '@/ui';
+import { measureBio } from '../editor/measureBio';
 import { hasConflict, hasUnsavedText } from '../editor/reducer';
 import { saveBioDraft } from '../editor/saveBioDraft';
 import { dispatchToBioEditor, useBioEditorState } from '../editor/store';
@@ -15,7 +15,7 @@ export function BioControls({ profile }: { profile: Profile }) {
   const isOnline = useIsOnline();
   const state = useBioEditorState(profile);
   const { request, replacedDraft } = state;
-  const measurement = measureText(state.text, textRules.bio);
+  const measurement = measureBio(state.text);
   const isChanged = hasUnsavedText(state);
   const isSaving = request.status === 'saving';
   const undoMessage = replacedDraft

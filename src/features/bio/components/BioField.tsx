@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { textRules, type Profile } from '@/api';
-import { measureText } from '@/lib/text';
+import type { Profile } from '@/api';
 import { TextField } from '@/ui';
+import { measureBio } from '../editor/measureBio';
 import { dispatchToBioEditor, useBioEditorState } from '../editor/store';
 
 // Enough for a full bio on a small phone; a far longer paste scrolls inside the field.
@@ -19,7 +19,7 @@ export function BioField({ profile }: { profile: Profile }) {
       placeholder={t(`bio.placeholders.${profile.type}`)}
       value={text}
       onChangeText={(newText) => dispatchToBioEditor(profile, { type: 'textTyped', text: newText })}
-      isInvalid={measureText(text, textRules.bio).violation !== null}
+      isInvalid={measureBio(text).violation !== null}
     />
   );
 }

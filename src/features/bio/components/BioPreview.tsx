@@ -6,7 +6,8 @@ import { ProfilePreview } from '@/components/ProfilePreview';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { radii } from '@/theme';
 import { SegmentedControl, SkeletonBlock, Text } from '@/ui';
-import { hasUnsavedText, normalizeBio } from '../editor/reducer';
+import { normalizeBio } from '../editor/measureBio';
+import { hasUnsavedText } from '../editor/reducer';
 import { useBioEditorState } from '../editor/store';
 import { ChatCardPreview } from './ChatCardPreview';
 

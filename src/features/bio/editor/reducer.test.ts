@@ -1,10 +1,10 @@
 // Drives the reducer against a model of the server, with responses that are late or lost.
 import * as fc from 'fast-check';
+import { normalizeBio } from './measureBio';
 import {
   createBioEditorState,
   hasConflict,
   hasUnsavedText,
-  normalizeBio,
   reduceBioEditor,
   selectDraft,
 } from './reducer';

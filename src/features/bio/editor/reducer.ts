@@ -1,6 +1,5 @@
-import { textRules } from '@/api';
-import { normalizeText } from '@/lib/text';
 import type { BioDraft } from '@/store/bioDrafts';
+import { normalizeBio } from './measureBio';
 
 export interface SavedBio {
   bio: string;
@@ -30,8 +29,6 @@ export type BioEditorAction =
   | { type: 'conflictOpened' };
 
 const IDLE = { status: 'idle' } as const;
-
-export const normalizeBio = (text: string) => normalizeText(text, textRules.bio);
 
 /** After a restart the cached profile can be older than the draft, and then says nothing about it. */
 export function hasUnsavedText(state: BioEditorState): boolean {

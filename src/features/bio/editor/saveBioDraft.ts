@@ -10,7 +10,8 @@ import { patchCachedProfile } from '@/api/profileCache';
 import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 import { playLightHaptic } from '@/ui';
-import { hasConflict, normalizeBio, type SavedBio } from './reducer';
+import { normalizeBio } from './measureBio';
+import { hasConflict, type SavedBio } from './reducer';
 import { dispatchToBioEditor, getBioEditorState } from './store';
 
 async function cacheSavedBio(profileId: string, { bio, bioVersion }: SavedBio): Promise<void> {

@@ -1,20 +1,20 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { AtIcon } from 'phosphor-react-native/src/icons/At';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeError, limits, type HandleAvailability } from '@/api';
+import { describeError, limits } from '@/api';
 import { removeUrlScheme } from '@/lib/profiles';
 import { spacing } from '@/theme';
 import { Card, Icon, ListGroup, ListRow, Notice, Text, TextField, useAnnouncement } from '@/ui';
 import { findHandleViolation, formatHandleInput, parseHandle } from '../handle';
+import type { HandleCheck } from '../hooks/useHandleAvailability';
 
 interface HandleStepProps {
   handleInput: string;
   onChange: (handleInput: string) => void;
   onSubmit: (() => void) | undefined;
-  availabilityQuery: UseQueryResult<HandleAvailability, unknown>;
+  handleCheck: HandleCheck;
 }
 
 const errorKeys = {
@@ -27,20 +27,15 @@ const errorKeys = {
 
 const lengthLimits = { min: limits.handleMinLength, max: limits.handleMaxLength };
 
-export function HandleStep({
-  handleInput,
-  onChange,
-  onSubmit,
-  availabilityQuery,
-}: HandleStepProps) {
+export function HandleStep({ handleInput, onChange, onSubmit, handleCheck }: HandleStepProps) {
   const { t } = useTranslation();
-  const availability = availabilityQuery.data;
+  const { query, availability, publicUrl } = handleCheck;
   const reason = findHandleViolation(parseHandle(handleInput)) ?? availability?.reason;
   useAnnouncement(availability?.available ? t('profiles.wizard.handleAvailable') : undefined);
 
   function describeHint() {
     if (availability?.available) return t('profiles.wizard.handleAvailable');
-    if (availabilityQuery.isFetching) return t('profiles.wizard.handleChecking');
+    if (query.isFetching) return t('profiles.wizard.handleChecking');
     return t('profiles.wizard.handleRules', lengthLimits);
   }
 
@@ -72,11 +67,11 @@ export function HandleStep({
           autoCorrect={false}
           returnKeyType="next"
         />
-        {availabilityQuery.isError && (
+        {query.isError && (
           <Notice
             tone="error"
-            message={describeError(availabilityQuery.error)}
-            action={{ label: t('common.retry'), onPress: () => availabilityQuery.refetch() }}
+            message={describeError(query.error)}
+            action={{ label: t('common.retry'), onPress: () => query.refetch() }}
           />
         )}
       </Card>
@@ -84,11 +79,7 @@ export function HandleStep({
         <ListRow
           icon={GlobeIcon}
           title={t('profiles.wizard.addressLabel')}
-          subtitle={
-            availability?.publicUrl
-              ? removeUrlScheme(availability.publicUrl)
-              : t('profiles.wizard.addressPending')
-          }
+          subtitle={publicUrl ? removeUrlScheme(publicUrl) : t('profiles.wizard.addressPending')}
           subtitleLineCount={3}
         />
       </ListGroup>

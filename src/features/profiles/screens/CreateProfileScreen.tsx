@@ -31,7 +31,7 @@ export function CreateProfileScreen() {
   const [type, setType] = useState<ProfileType>();
   const [categoryId, setCategoryId] = useState<string>();
   const handle = parseHandle(handleInput);
-  const availabilityQuery = useHandleAvailability(handle);
+  const handleCheck = useHandleAvailability(handle);
   const creation = useCreateProfile();
 
   // Back by button, swipe or Android back returns to the previous step first.
@@ -60,7 +60,7 @@ export function CreateProfileScreen() {
 
   const step = steps[stepIndex] ?? 'handle';
   const canContinue = {
-    handle: availabilityQuery.data?.available,
+    handle: handleCheck.availability?.available,
     type: !!type,
     category: !!categoryId && isOnline,
   }[step];
@@ -92,7 +92,7 @@ export function CreateProfileScreen() {
           handleInput={handleInput}
           onChange={setHandleInput}
           onSubmit={canContinue ? continueWizard : undefined}
-          availabilityQuery={availabilityQuery}
+          handleCheck={handleCheck}
         />
       )}
       {step === 'type' && <TypeStep selectedType={type} onSelect={setType} />}
