@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import type { Location } from '@/api';
+import { useProfileId } from '@/api/profileCache';
+import { useLeaveConfirmation } from '@/components/confirmLeaving';
+import { DataScreen } from '@/components/DataScreen';
+import { QueryGate } from '@/components/QueryGate';
+import { useIsOnline } from '@/lib/useIsOnline';
+import {
+  Button,
+  ButtonRow,
+  ListGroup,
+  Notice,
+  SectionTitle,
+  SkeletonFields,
+  SkeletonRows,
+} from '@/ui';
+import { useLocationQuery } from '../api/queries';
+import { AddressCard } from '../components/AddressCard';
+import { CoordinatesCard } from '../components/CoordinatesCard';
+import { LeaderboardSection } from '../components/LeaderboardSection';
+import { LocationToggleRow } from '../components/LocationToggleRow';
+import { useAddressForm } from '../hooks/useAddressForm';
+
+const skeleton = (
+  <>
+    <SkeletonRows rowCount={1} />
+    <SkeletonFields fieldCount={3} />
+    <SkeletonRows rowCount={4} />
+  </>
+);
+
+function PrivacySettings({ location, cachedAt }: { location: Location; cachedAt: number }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { form, isDirty, isSaving, saveError, saveAddress, discardChanges } =
+    useAddressForm(location);
+  useLeaveConfirmation(isDirty);
+
+  const addressActions = (
+    <>
+      {saveError && <Notice tone="error" message={saveError} />}
+      <ButtonRow>
+        <Button
+          variant="tonal"
+          label={t('privacy.discardAddress')}
+          onPress={discardChanges}
+          isDisabled={isSaving}
+        />
+        <Button
+          label={t('common.save')}
+          onPress={saveAddress}
+          isBusy={isSaving}
+          isDisabled={!isOnline}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <DataScreen title={t('privacy.title')} cachedAt={cachedAt} footer={isDirty && addressActions}>
+      <SectionTitle>{t('privacy.location')}</SectionTitle>
+      <ListGroup>
+        <LocationToggleRow location={location} />
+      </ListGroup>
+      <AddressCard form={form} isSaving={isSaving} />
+      <CoordinatesCard location={location} />
+      <LeaderboardSection />
+    </DataScreen>
+  );
+}
+
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  const query = useLocationQuery(useProfileId());
+  return (
+    <QueryGate query={query} title={t('privacy.title')} skeleton={skeleton}>
+      {(location) => <PrivacySettings location={location} cachedAt={query.dataUpdatedAt} />}
+    </QueryGate>
+  );
+}
