@@ -122,7 +122,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1, fontSize: 20, lineHeight: 25 },
+  title: { flex: 1, minWidth: 0, fontSize: 20, lineHeight: 25 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
 }));

@@ -4,6 +4,7 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { checkHandleQueryKey, describeError, getErrorCode, type ProfileType } from '@/api';
 import { confirmLeaving } from '@/components/confirmLeaving';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -64,6 +65,8 @@ export function CreateProfileScreen() {
     type: !!type,
     category: !!categoryId && isOnline,
   }[step];
+  // On a small phone, the progress and Finish would leave no room for the search results.
+  const isSearching = useKeyboardState(({ isVisible }) => isVisible) && step === 'category';
 
   return (
     <Screen
@@ -71,22 +74,26 @@ export function CreateProfileScreen() {
       banner={<OfflineBanner />}
       isScrollable={step !== 'category'}
       footer={
-        <>
-          {creation.isError && <Notice tone="error" message={describeError(creation.error)} />}
-          <Button
-            label={t(step === 'category' ? 'profiles.wizard.finish' : 'profiles.wizard.next')}
-            onPress={continueWizard}
-            isBusy={creation.isPending || creation.isSuccess}
-            isDisabled={!canContinue}
-          />
-        </>
+        !isSearching && (
+          <>
+            {creation.isError && <Notice tone="error" message={describeError(creation.error)} />}
+            <Button
+              label={t(step === 'category' ? 'profiles.wizard.finish' : 'profiles.wizard.next')}
+              onPress={continueWizard}
+              isBusy={creation.isPending || creation.isSuccess}
+              isDisabled={!canContinue}
+            />
+          </>
+        )
       }
     >
-      <WizardProgress
-        stepIndex={stepIndex}
-        stepCount={steps.length}
-        title={t(`profiles.wizard.${step}Title`)}
-      />
+      {!isSearching && (
+        <WizardProgress
+          stepIndex={stepIndex}
+          stepCount={steps.length}
+          title={t(`profiles.wizard.${step}Title`)}
+        />
+      )}
       {step === 'handle' && (
         <HandleStep
           handleInput={handleInput}
