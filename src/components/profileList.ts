@@ -30,6 +30,8 @@ interface ProfileListConfig<Entry, Creation, Update, Failure, Key extends QueryK
   update: Write<Update, Entry>;
   reorder: Write<ListOrder, Entry[]>;
   delete: (options: { path: { id: string } }) => Promise<unknown>;
+  /** The server's order; by default that of `position`. */
+  compareEntries?: (first: Entry, second: Entry) => number;
   /** Predicts the server's result of an update; by default the fields are merged. */
   predictUpdate?: (entry: Entry, update: Update, entries: Entry[]) => Entry;
 }
@@ -40,9 +42,7 @@ interface PendingChange<Entry> {
   apply: (entries: Entry[]) => Entry[];
 }
 
-function sortByPosition<Entry extends ListEntry>(entries: Entry[]): Entry[] {
-  return [...entries].sort((first, second) => first.position - second.position);
-}
+const comparePositions = (first: ListEntry, second: ListEntry) => first.position - second.position;
 
 /** The queries and writes of one ordered list of a profile. Call once, at module level. */
 export function createProfileList<
@@ -53,6 +53,8 @@ export function createProfileList<
   Key extends QueryKey,
 >(config: ProfileListConfig<Entry, Creation, Update, Failure, Key>) {
   const { predictUpdate = (entry, update): Entry => ({ ...entry, ...update }) } = config;
+  const sortEntries = (entries: Entry[]) =>
+    [...entries].sort(config.compareEntries ?? comparePositions);
   const getOptions = (profileId: string) => config.getQueryOptions({ path: { id: profileId } });
   const usePendingChanges = create<{ changes: PendingChange<Entry>[] }>(() => ({ changes: [] }));
   const lastWriteByProfileId = new Map<string, Promise<unknown>>();
@@ -64,7 +66,7 @@ export function createProfileList<
   /** Inserts or replaces an entry that the server returned. */
   async function cacheEntry(entry: Entry): Promise<Entry> {
     await updateCache(entry.profileId, (entries) =>
-      sortByPosition([...entries.filter(({ id }) => id !== entry.id), entry]),
+      sortEntries([...entries.filter(({ id }) => id !== entry.id), entry]),
     );
     return entry;
   }
@@ -93,13 +95,13 @@ export function createProfileList<
     }));
   }
 
-  /** `entries` is sorted by position and includes unconfirmed changes; it is empty until loaded. */
+  /** `entries` includes unconfirmed changes; it is empty until loaded. */
   function useEntries(profileId: string) {
     const query = useQuery(getOptions(profileId));
     const { changes } = usePendingChanges();
     const entries = useMemo(() => {
       const profileChanges = changes.filter((change) => change.profileId === profileId);
-      return sortByPosition(
+      return sortEntries(
         profileChanges.reduce((result, { apply }) => apply(result), query.data ?? []),
       );
     }, [changes, profileId, query.data]);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addSampleContent } from '@/test/sampleContent';
 import { createTestApp, enterText } from '@/test/testApp';
 
 const mockRecordRender = jest.fn();
@@ -27,12 +28,14 @@ jest.mock('@/components/DataScreen', () => {
 
 test('a keystroke re-renders the editor only', async () => {
   const app = createTestApp();
-  const profile = app.addProfile({ bio: 'Fresh' });
+  const profile = app.addProfile();
+  addSampleContent(app.state, profile);
   await app.launch(`/profiles/${profile.id}/bio`);
   mockRecordRender.mockClear();
 
   for (const text of ['Fresh b', 'Fresh br', 'Fresh bre']) await enterText('Bio', text);
 
+  expect(screen.getByText('Menu')).toBeOnTheScreen();
   expect(screen.getByText('9/300')).toBeOnTheScreen();
   expect(new Set(mockRecordRender.mock.calls.map(([id]) => id))).toEqual(new Set(['editor']));
 });

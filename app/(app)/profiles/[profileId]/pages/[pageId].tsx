@@ -1,0 +1,1 @@
+export { EditPageScreen as default } from '@/features/pages/screens/EditPageScreen';

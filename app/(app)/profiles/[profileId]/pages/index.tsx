@@ -1,0 +1,1 @@
+export { PageListScreen as default } from '@/features/pages/screens/PageListScreen';

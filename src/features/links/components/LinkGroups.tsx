@@ -1,0 +1,123 @@
+import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { useTranslation } from 'react-i18next';
+import { limits, type Link } from '@/api';
+import { useProfileId } from '@/api/profileCache';
+import { AddEntryButton } from '@/components/AddEntryButton';
+import { navigateToProfile } from '@/lib/navigation';
+import { useIsOnline } from '@/lib/useIsOnline';
+import { Card, IconButton, playLightHaptic, SectionTitle, StateView } from '@/ui';
+import { SortableList } from '@/ui/SortableList';
+import { linkList } from '../api/linkList';
+import { getLinkSubtitle, getStatusBadge } from '../describeLink';
+import { useScheduleClock } from '../hooks/useScheduleClock';
+import { getLinkStatus } from '../status';
+import { LinksPlaceholder } from './LinksPlaceholder';
+
+function StarButton({ link }: { link: Link }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <IconButton
+      icon={StarIcon}
+      label={t(link.starred ? 'links.unstar' : 'links.star', { title: link.title })}
+      color={link.starred ? 'primaryText' : 'textMuted'}
+      isFilled={link.starred}
+      isDisabled={!isOnline}
+      isPlain
+      onPress={() => {
+        playLightHaptic();
+        void linkList.updateOptimistically(link, { starred: !link.starred });
+      }}
+    />
+  );
+}
+
+interface LinkGroupProps {
+  title: string;
+  links: Link[];
+  onReorder: (orderedIds: string[]) => void;
+}
+
+function LinkGroup({ title, links, onReorder }: LinkGroupProps) {
+  const nowMs = useScheduleClock(links);
+  if (links.length === 0) return null;
+
+  function getRowContent(link: Link) {
+    const status = getLinkStatus(link, nowMs);
+    return {
+      title: link.title,
+      subtitle: getLinkSubtitle(link, status),
+      badge: getStatusBadge(status),
+      action: <StarButton link={link} />,
+      onPress: () => navigateToProfile(link.profileId, `links/${link.id}`),
+    };
+  }
+
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <SortableList entries={links} getRowContent={getRowContent} onReorder={onReorder} />
+    </>
+  );
+}
+
+const getIds = (links: Link[]) => links.map(({ id }) => id);
+
+/** The links of the current route's profile, for the content of a scrolling `Screen`. */
+export function LinkGroups() {
+  const { t } = useTranslation();
+  const profileId = useProfileId();
+  const isOnline = useIsOnline();
+  const { query, entries: links } = linkList.useEntries(profileId);
+  const openNewLink = () => navigateToProfile(profileId, 'links/new');
+  if (!query.data) return <LinksPlaceholder query={query} />;
+  if (links.length === 0) {
+    return (
+      <>
+        <SectionTitle>{t('links.heading')}</SectionTitle>
+        <Card isFlush>
+          <StateView
+            icon={LinkSimpleIcon}
+            title={t('links.emptyTitle')}
+            message={t('links.emptyMessage')}
+            action={{
+              label: t('links.add'),
+              icon: PlusIcon,
+              variant: 'tonal',
+              onPress: openNewLink,
+              isDisabled: !isOnline,
+            }}
+          />
+        </Card>
+      </>
+    );
+  }
+
+  const starredLinks = links.filter((link) => link.starred);
+  const otherLinks = links.filter((link) => !link.starred);
+  const saveOrder = (starredIds: string[], otherIds: string[]) =>
+    linkList.reorderOptimistically(profileId, [...starredIds, ...otherIds]);
+  return (
+    <>
+      <LinkGroup
+        title={t('links.starredGroup')}
+        links={starredLinks}
+        onReorder={(starredIds) => saveOrder(starredIds, getIds(otherLinks))}
+      />
+      <LinkGroup
+        title={t(starredLinks.length > 0 ? 'links.otherGroup' : 'links.heading')}
+        links={otherLinks}
+        onReorder={(otherIds) => saveOrder(getIds(starredLinks), otherIds)}
+      />
+      <AddEntryButton
+        variant="tonal"
+        label={t('links.add')}
+        entryCount={links.length}
+        limit={limits.linksPerProfile}
+        onPress={openNewLink}
+      />
+    </>
+  );
+}
