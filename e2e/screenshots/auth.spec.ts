@@ -1,4 +1,4 @@
-import { createUniqueEmail } from '../support/accounts';
+import { createSession, createUniqueEmail } from '../support/accounts';
 import { failRequests, getButton, getField, goOffline, goOnline, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 
@@ -33,4 +33,15 @@ test('code entry', async ({ page }) => {
     if (message === '4 tries') await captureScreen(page, 'code/incorrect');
   }
   await captureScreen(page, 'code/voided');
+});
+
+test('one-tap sign-in', async ({ page }) => {
+  const { email, deviceToken } = await createSession();
+  await page.addInitScript(
+    (registration) => localStorage.setItem('deviceAccount', JSON.stringify(registration)),
+    { deviceToken },
+  );
+  await page.goto('/');
+  await getButton(page, `Continue as ${email}`).waitFor();
+  await captureScreen(page, 'sign-in/one-tap');
 });

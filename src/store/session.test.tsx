@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { listProfiles } from '@/api';
+import { queryClient } from '@/api/queryClient';
+import { readAsyncStorage } from '@/test/account';
 import { advanceTime, createTestApp, enterText, OWNER_EMAIL, pressButton } from '@/test/testApp';
 import { createFakeSession } from '../../dev/fakeApi/routes/auth';
-import { startSession } from './session';
+import { endSession, startSession } from './session';
 
 test('a 401 returns to Email entry and leaves nothing of the account on the device', async () => {
   const app = createTestApp();
@@ -17,10 +19,49 @@ test('a 401 returns to Email entry and leaves nothing of the account on the devi
 
   expect(app.getPathname()).toBe('/sign-in');
   expect(await app.services.sessionStore.read()).toBeNull();
-  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(storedEntries)).not.toMatch(
-    new RegExp(`bread|rye|bakery|${profile.id}`, 'i'),
-  );
+  expect(await readAsyncStorage()).not.toMatch(new RegExp(`bread|rye|bakery|${profile.id}`, 'i'));
+});
+
+test.each([
+  ['write', /PUT .*bio$/],
+  ['read', /GET /],
+])('a %s in flight when the session ends stores nothing', async (_name, requestPattern) => {
+  const app = createTestApp();
+  const profile = app.addProfile();
+  await app.launch(`/profiles/${profile.id}/bio`);
+  await enterText('Bio', 'Fresh bread');
+  const releaseResponses = app.delayResponses(requestPattern);
+  await pressButton('Save');
+  await act(() => void queryClient.invalidateQueries());
+  await act(() => endSession());
+
+  await releaseResponses();
+  await advanceTime(1000);
+
+  expect(await readAsyncStorage()).not.toMatch(/bread|rye|bakery/i);
+});
+
+test('a 401 closes an open confirmation sheet', async () => {
+  const app = createTestApp();
+  await app.launch('/devices');
+  await pressButton('Log out Awning on iPhone 17');
+  app.state.sessions = [];
+
+  await act(() => Promise.allSettled([listProfiles()]));
+
+  expect(screen.queryByText('Log out of this app?')).not.toBeOnTheScreen();
+});
+
+test('a 401 leaves a changed form without asking', async () => {
+  const app = createTestApp();
+  await app.launch('/feature-request');
+  await enterText('Title', 'Opening hours');
+  app.state.sessions = [];
+
+  await pressButton('Send');
+
+  expect(app.getPathname()).toBe('/sign-in');
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
 });
 
 test('a late 401 for an earlier token keeps the new session', async () => {

@@ -1,12 +1,22 @@
 import type * as Api from '@/api/generated';
 import { limits, patterns } from '@/api/generated/constants.gen';
-import { createFieldProblem, defineFakeRoute, FakeProblem } from '../route';
+import { createFieldProblem, defineFakeRoute, FakeProblem, type FakeContext } from '../route';
 import { generateId, type FakeState } from '../state';
 
 function parseEmail(text: string): string {
   const email = text.trim().toLowerCase();
   if (!new RegExp(patterns.email).test(email)) throw createFieldProblem('email', 'invalid');
   return email;
+}
+
+export function findFakeOrganisation(state: FakeState, email: string) {
+  return state.organisations.find(({ domain }) => email.endsWith(`@${domain}`));
+}
+
+export function getFakeAccount(state: FakeState, accountId: string): Api.Account {
+  const account = state.accounts.find(({ id }) => id === accountId);
+  if (!account) throw new FakeProblem(401, 'unauthenticated');
+  return account;
 }
 
 function upsertAccount(state: FakeState, email: string): Api.Account {
@@ -17,7 +27,7 @@ function upsertAccount(state: FakeState, email: string): Api.Account {
     id: generateId(),
     email,
     createdAt,
-    orgId: null,
+    orgId: findFakeOrganisation(state, email)?.id ?? null,
     deletionRequestedAt: null,
     purgeAt: null,
   };
@@ -65,6 +75,15 @@ function redeemCode(state: FakeState, email: string, code: string): void {
     : new FakeProblem(429, 'too_many_attempts');
 }
 
+/** Throws 401 unless `deviceToken` is unrevoked and a session of its device is active. */
+function getDeviceSession({ state, switches }: FakeContext, deviceToken: string) {
+  const session = state.sessions.findLast((candidate) => candidate.deviceToken === deviceToken);
+  if (!session || state.revokedDeviceTokens.has(deviceToken) || switches.isUnauthorized) {
+    throw new FakeProblem(401, 'unauthenticated');
+  }
+  return session;
+}
+
 export const authRoutes = [
   defineFakeRoute<Api.RequestCodeData, Api.RequestCodeResponses>(
     'post',
@@ -87,6 +106,29 @@ export const authRoutes = [
       const email = parseEmail(body.email);
       redeemCode(state, email, body.code);
       return createFakeSession(state, { ...body, email });
+    },
+  ),
+  defineFakeRoute<Api.SignInWithDeviceData, Api.SignInWithDeviceResponses>(
+    'post',
+    '/auth/device',
+    200,
+    (request) => {
+      const { state, body } = request;
+      const { accountId, deviceName } = getDeviceSession(request, body.deviceToken);
+      state.sessions = state.sessions.filter(
+        ({ deviceToken, appId }) => deviceToken !== body.deviceToken || appId !== body.appId,
+      );
+      const { email } = getFakeAccount(state, accountId);
+      return createFakeSession(state, { deviceName, ...body, email });
+    },
+  ),
+  defineFakeRoute<Api.GetDeviceStatusData, Api.GetDeviceStatusResponses>(
+    'post',
+    '/auth/device/status',
+    200,
+    (request) => {
+      const { accountId } = getDeviceSession(request, request.body.deviceToken);
+      return { email: getFakeAccount(request.state, accountId).email };
     },
   ),
   defineFakeRoute<Api.LogOutData, Api.LogOutResponses>(

@@ -6,6 +6,11 @@ export const auth = {
   emailInvalid: 'Enter an email address like you@example.com',
   continue: 'Continue',
   noPassword: "We'll email you a 6-digit code. No password.",
+  acceptPolicies:
+    'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy\u00A0Policy</privacy>.',
+  deviceAccountHint: "You're signed in to another app on this device.",
+  continueAs: 'Continue as {{email}}',
+  deviceAccountRevoked: 'That sign-in has ended. Enter your email to get a code.',
   codeTitle: 'Check your email',
   codeSentTo: 'Enter the 6-digit code we sent to',
   codeLabel: '6-digit code',

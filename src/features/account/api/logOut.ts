@@ -3,7 +3,7 @@ import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 import { getProfileName } from '@/lib/profiles';
 import { hasBioDraft } from '@/store/bioDrafts';
-import { endSession, useSessionStore } from '@/store/session';
+import { endSession } from '@/store/session';
 import { requestConfirmation } from '@/ui';
 
 /** Resolves to true at once when no bio draft would be lost. */
@@ -19,7 +19,12 @@ export async function confirmLosingBioDrafts(): Promise<boolean> {
 }
 
 /** Ends the session on the device at once, so it also works offline. */
-export async function logOutOfThisApp(): Promise<void> {
-  const headers = { Authorization: `Bearer ${useSessionStore.getState().session?.token}` };
-  await Promise.allSettled([logOut({ body: { scope: 'app' }, headers }), endSession()]);
+export function logOutOfThisApp(): void {
+  void endSession({ shouldRevokeToken: true });
+}
+
+/** Rejects, and stays signed in, unless the server confirms the log out. */
+export async function logOutOfAllApps(): Promise<void> {
+  await logOut({ body: { scope: 'all' } });
+  void endSession();
 }

@@ -11,13 +11,16 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { createStylesHook, sizes, spacing, useColors } from '@/theme';
 import { AwningStripes, Button, Card, Notice, Text } from '@/ui';
+import { DeviceAccountCard } from '../components/DeviceAccountCard';
+import { PolicyFooter } from '../components/PolicyFooter';
+import { useDeviceAccount } from '../hooks/useDeviceAccount';
 import { isValidEmail, normalizeEmail } from '../input';
 import { sendCode } from '../pendingCode';
 
 // Keeps the error line and Continue above the keyboard.
 const CARET_CLEARANCE = 132;
 
-function EmailForm() {
+function EmailForm({ isPrimary }: { isPrimary: boolean }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const form = useForm({ defaultValues: { email: '' } });
@@ -52,6 +55,7 @@ function EmailForm() {
       />
       {sendError && <Notice tone="error" message={sendError} />}
       <Button
+        variant={isPrimary ? 'primary' : 'tonal'}
         label={t('auth.continue')}
         onPress={submitEmail}
         isBusy={form.formState.isSubmitting}
@@ -67,6 +71,7 @@ export function EmailScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const deviceAccount = useDeviceAccount();
   return (
     <KeyboardAwareScrollView
       bottomOffset={CARET_CLEARANCE}
@@ -91,10 +96,12 @@ export function EmailScreen() {
           </Text>
         </View>
         <OfflineBanner />
-        <EmailForm />
+        {deviceAccount && <DeviceAccountCard {...deviceAccount} />}
+        <EmailForm isPrimary={!deviceAccount} />
         <Text variant="secondary" color="textMuted" align="center">
           {t('auth.noPassword')}
         </Text>
+        <PolicyFooter />
       </View>
     </KeyboardAwareScrollView>
   );

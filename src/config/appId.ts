@@ -1,0 +1,2 @@
+/** Identifies this app among the platform's apps in a session. */
+export const APP_ID = 'awning';

@@ -1,0 +1,98 @@
+import { useMutation } from '@tanstack/react-query';
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  describeError,
+  ignoreNotFound,
+  listSessionsOptions,
+  revokeSession,
+  type Session,
+} from '@/api';
+import { updateCachedQuery } from '@/api/queryClient';
+import { APP_ID } from '@/config/appId';
+import { i18n } from '@/i18n';
+import { formatRecentInstant, isToday } from '@/lib/dates';
+import { useIsOnline } from '@/lib/useIsOnline';
+import { sizes } from '@/theme';
+import { ListRow, requestConfirmation, showToast, Text, Touchable } from '@/ui';
+import { confirmLosingBioDrafts, logOutOfThisApp } from '../api/logOut';
+
+function describeActivity({ current, lastActiveAt }: Session): string {
+  if (current) return i18n.t('account.devices.activeNow');
+  return i18n.t(
+    isToday(lastActiveAt) ? 'account.devices.activeToday' : 'account.devices.activeEarlier',
+    { time: formatRecentInstant(lastActiveAt) },
+  );
+}
+
+async function revokeOtherSession(sessionId: string): Promise<void> {
+  await revokeSession({ path: { id: sessionId } }).catch(ignoreNotFound);
+  await updateCachedQuery(listSessionsOptions().queryKey, (sessions) =>
+    sessions.filter(({ id }) => id !== sessionId),
+  );
+}
+
+export function SessionRow({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { deviceName, appId, current: isCurrent } = session;
+  const appName = appId === APP_ID ? t('account.devices.appName') : appId;
+  const revocation = useMutation({ mutationFn: () => revokeOtherSession(session.id) });
+  const isDisabled = revocation.isPending || (!isOnline && !isCurrent);
+
+  async function confirmAndLogOut() {
+    const isConfirmed = await requestConfirmation({
+      title: t('account.devices.confirmCurrentTitle'),
+      message: t('account.devices.confirmCurrentMessage'),
+      confirmLabel: t('account.logOut'),
+    });
+    if (isConfirmed && (await confirmLosingBioDrafts())) logOutOfThisApp();
+  }
+
+  async function confirmAndRevoke() {
+    const isConfirmed = await requestConfirmation({
+      title: t('account.devices.confirmTitle', { deviceName }),
+      message: t('account.devices.confirmMessage', { appName }),
+      confirmLabel: t('account.logOut'),
+    });
+    if (!isConfirmed) return;
+    try {
+      await revocation.mutateAsync();
+      showToast(t('account.devices.loggedOut', { deviceName }));
+    } catch (error) {
+      showToast(describeError(error), 'error');
+    }
+  }
+
+  return (
+    <ListRow
+      icon={DeviceMobileIcon}
+      title={deviceName}
+      subtitle={`${appName}\n${describeActivity(session)}`}
+      subtitleLineCount={5}
+      isDisabled={revocation.isPending}
+      trailing={
+        <Touchable
+          aria-label={t('account.devices.logOutLabel', { appName, deviceName })}
+          aria-busy={revocation.isPending}
+          disabled={isDisabled}
+          onPress={isCurrent ? confirmAndLogOut : confirmAndRevoke}
+          style={styles.action}
+        >
+          <Text
+            variant="label"
+            color={isDisabled ? 'placeholder' : 'primaryText'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {t('account.logOut')}
+          </Text>
+        </Touchable>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
