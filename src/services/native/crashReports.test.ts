@@ -37,6 +37,8 @@ beforeEach(() => {
   jest.clearAllMocks();
   // As in a release build; in development the SDK asks Metro to symbolicate.
   globalThis.__DEV__ = false;
+  // On any other engine the SDK replaces the global Promise.
+  globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: jest.fn() };
 });
 
 async function captureEnvelope(error) {
