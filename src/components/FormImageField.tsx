@@ -9,7 +9,7 @@ import { Button, Icon, Text, useAnnouncement } from '@/ui';
 import { LOGO_RADIUS_RATIO } from './ProfileLogo';
 import type { ImageField } from './useImageField';
 
-export const IMAGE_FIELD_SIZE = 88;
+export const IMAGE_FIELD_SIZE = 76;
 
 interface FormImageFieldProps {
   field: ImageField;

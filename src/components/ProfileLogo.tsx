@@ -12,6 +12,8 @@ interface ProfileLogoProps {
   /** Replace the accent and the white initial, for the themed preview. */
   fillColor?: string;
   initialColor?: string;
+  /** Shows through a transparent logo; white by default. */
+  backdropColor?: string;
 }
 
 export const LOGO_RADIUS_RATIO = 0.3;
@@ -22,6 +24,7 @@ export function ProfileLogo({
   size,
   fillColor = profile.accent,
   initialColor,
+  backdropColor,
 }: ProfileLogoProps) {
   const colors = useColors();
   const tileStyle = { width: size, height: size, borderRadius: size * LOGO_RADIUS_RATIO };
@@ -36,7 +39,7 @@ export function ProfileLogo({
       style={[
         styles.tile,
         tileStyle,
-        { backgroundColor: profile.logoUrl ? colors.toggleThumb : fillColor },
+        { backgroundColor: profile.logoUrl ? (backdropColor ?? colors.toggleThumb) : fillColor },
       ]}
     >
       {profile.logoUrl ? (

@@ -72,6 +72,7 @@ export function ProfilePreview({ profile, options, isCompact, children }: Profil
             size={LOGO_SIZE}
             fillColor={colors.emphasis}
             initialColor={colors.onEmphasis}
+            backdropColor={colors.surface}
           />
         </View>
         <Text

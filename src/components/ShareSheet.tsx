@@ -1,7 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import { removeUrlScheme } from '@/lib/profiles';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { getServices } from '@/services';
 import { createStylesHook, radii, spacing } from '@/theme';
-import { Button, Notice, playLightHaptic, Sheet, showToast, Text } from '@/ui';
+import { Button, playLightHaptic, Sheet, showToast, StateView, Text } from '@/ui';
 import { OfflineBanner } from './OfflineBanner';
 import { QrCode, type QrCodeHandle } from './QrCode';
 import { usePublishing } from './usePublishing';
@@ -39,16 +38,16 @@ function PublishPrompt({ profile, onClose }: Omit<ShareSheetProps, 'isOpen'>) {
   return (
     <>
       <OfflineBanner />
-      <Notice
-        icon={EyeSlashIcon}
+      <StateView
+        icon={QrCodeIcon}
         title={t('sharing.draftTitle')}
-        message={t('sharing.draftMessage', { address: removeUrlScheme(profile.publicUrl) })}
-      />
-      <Button
-        label={t('sharing.publish')}
-        onPress={publishProfile}
-        isBusy={!!pendingStatus}
-        isDisabled={!isOnline}
+        message={t('sharing.draftMessage')}
+        action={{
+          label: t('sharing.publish'),
+          onPress: publishProfile,
+          isBusy: !!pendingStatus,
+          isDisabled: !isOnline,
+        }}
       />
     </>
   );
@@ -138,6 +137,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },
-  address: { flex: 1 },
+  address: { flex: 1, minWidth: 0 },
   buttons: { gap: spacing.sm },
 }));

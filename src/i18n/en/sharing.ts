@@ -9,7 +9,7 @@ export const sharing = {
   shareFailed: "That couldn't be shared. Please try again.",
   openLinkFailed: 'No app on this phone can open that link.',
   draftTitle: 'Publish your page first',
-  draftMessage: 'Nobody else can open {{address}} while it is a draft.',
+  draftMessage: 'Only you can see it for now. Once it is live, you get its link and QR code here.',
   publish: 'Publish',
   previewTitle: 'Preview',
   previewButton: 'Preview page',

@@ -11,7 +11,7 @@ import { QueryGate } from '@/components/QueryGate';
 import { useImageField } from '@/components/useImageField';
 import { pickChangedValues } from '@/lib/forms';
 import { normalizeText } from '@/lib/text';
-import { Card, Notice, SkeletonFields } from '@/ui';
+import { Card, Notice, SkeletonFields, SkeletonRows } from '@/ui';
 
 function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: number }) {
   const { t } = useTranslation();
@@ -92,11 +92,18 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
   );
 }
 
+const skeleton = (
+  <>
+    <SkeletonRows rowCount={1} />
+    <SkeletonFields />
+  </>
+);
+
 export function IdentityScreen() {
   const { t } = useTranslation();
   const query = useProfileQuery();
   return (
-    <QueryGate query={query} title={t('identity.title')} skeleton={<SkeletonFields />}>
+    <QueryGate query={query} title={t('identity.title')} skeleton={skeleton}>
       {(profile) => <IdentityForm profile={profile} cachedAt={query.dataUpdatedAt} />}
     </QueryGate>
   );
