@@ -39,6 +39,15 @@ test("the preview shows the profile's links instead of samples", async () => {
   expect(screen.queryByText('A starred link')).not.toBeOnTheScreen();
 });
 
+test('the preview omits an expired link', async () => {
+  await openAppearance((app, profile) => {
+    addSampleContent(app.state, profile);
+    app.state.links[0].endsAt = '2020-01-01T00:00:00Z';
+  });
+
+  expect(screen.queryByText('Menu')).not.toBeOnTheScreen();
+});
+
 test('Save sends only the changed setting', async () => {
   const { app } = await openAppearance();
 

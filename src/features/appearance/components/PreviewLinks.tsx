@@ -14,25 +14,23 @@ const BUTTON_HEIGHT = 40;
 const PAGE_BUTTON_HEIGHT = 56;
 const ICON_SIZE = 14;
 
-/** The profile's first links, or samples while it has none. */
-function usePreviewLinks(profileId: string): Pick<Link, 'title' | 'starred'>[] {
+export interface PreviewLinksProps {
+  profile: Profile;
+  options: AppearanceOptions;
+  /** The route passes this in, since the rule belongs to the links feature. */
+  isLinkLive: (link: Link) => boolean;
+}
+
+/** The first links of the public page, or samples while it has none. */
+export function PreviewLinks({ profile, options, isLinkLive }: PreviewLinksProps) {
   const { t } = useTranslation();
-  const { data: links = [] } = useQuery(listLinksOptions({ path: { id: profileId } }));
-  if (links.length > 0) return links.slice(0, MAX_LINK_COUNT);
-  return [
+  const { data: allLinks = [] } = useQuery(listLinksOptions({ path: { id: profile.id } }));
+  const liveLinks = allLinks.filter(isLinkLive);
+  const sampleLinks = [
     { title: t('appearance.sampleStarredLink'), starred: true },
     { title: t('appearance.sampleLink'), starred: false },
   ];
-}
-
-export function PreviewLinks({
-  profile,
-  options,
-}: {
-  profile: Profile;
-  options: AppearanceOptions;
-}) {
-  const links = usePreviewLinks(profile.id);
+  const links = liveLinks.length > 0 ? liveLinks.slice(0, MAX_LINK_COUNT) : sampleLinks;
   const colors = findPageColors(options, profile);
   const borderRadius =
     (options.buttonRadii[profile.buttonShape] * BUTTON_HEIGHT) / PAGE_BUTTON_HEIGHT;

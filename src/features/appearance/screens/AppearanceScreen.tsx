@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getAppearanceOptionsOptions, type AppearanceOptions, type Profile } from '@/api';
+import { getAppearanceOptionsOptions } from '@/api';
 import { useProfileQuery, useUpdateProfile } from '@/api/profileCache';
 import { FormScreen } from '@/components/FormScreen';
 import { ProfilePreview } from '@/components/ProfilePreview';
@@ -11,16 +11,11 @@ import { pickChangedValues } from '@/lib/forms';
 import { radii } from '@/theme';
 import { SkeletonBlock, SkeletonFields } from '@/ui';
 import { AppearanceControls } from '../components/AppearanceControls';
-import { PreviewLinks } from '../components/PreviewLinks';
+import { PreviewLinks, type PreviewLinksProps } from '../components/PreviewLinks';
 import { describeAppearance, type Appearance } from '../describeAppearance';
 
-interface AppearanceFormProps {
-  profile: Profile;
-  options: AppearanceOptions;
-  cachedAt: number;
-}
-
-function AppearanceForm({ profile, options, cachedAt }: AppearanceFormProps) {
+function AppearanceForm(props: PreviewLinksProps & { cachedAt: number }) {
+  const { profile, options, isLinkLive, cachedAt } = props;
   const { t } = useTranslation();
   const update = useUpdateProfile(profile.id);
   const { theme, accent, buttonShape } = profile;
@@ -36,7 +31,7 @@ function AppearanceForm({ profile, options, cachedAt }: AppearanceFormProps) {
     >
       <View accessible role="img" aria-label={t('appearance.previewLabel', { summary })}>
         <ProfilePreview profile={previewProfile} options={options} isCompact>
-          <PreviewLinks profile={previewProfile} options={options} />
+          <PreviewLinks profile={previewProfile} options={options} isLinkLive={isLinkLive} />
         </ProfilePreview>
       </View>
       <AppearanceControls
@@ -55,7 +50,7 @@ const skeleton = (
   </>
 );
 
-export function AppearanceScreen() {
+export function AppearanceScreen({ isLinkLive }: Pick<PreviewLinksProps, 'isLinkLive'>) {
   const { t } = useTranslation();
   const profileQuery = useProfileQuery();
   const optionsQuery = useQuery(getAppearanceOptionsOptions());
@@ -68,6 +63,7 @@ export function AppearanceScreen() {
             <AppearanceForm
               profile={profile}
               options={options}
+              isLinkLive={isLinkLive}
               cachedAt={profileQuery.dataUpdatedAt}
             />
           )}
