@@ -4,9 +4,16 @@ const PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const MAX_FULL_HEIGHT = 3000;
 
+/** Lets layout callbacks and color scheme listeners run, and React commit what they change. */
+async function waitForRendering(page: Page) {
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 6; frameIndex++) await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+  });
+}
+
 async function saveScreenshot(page: Page, fileName: string) {
-  // Lets layout callbacks and color scheme listeners run.
-  await page.waitForTimeout(200);
+  await waitForRendering(page);
   await page.screenshot({ path: `screenshots/${fileName}.png`, caret: 'initial' });
 }
 
@@ -28,6 +35,7 @@ export async function captureScreen(page: Page, name: string) {
   for (const { width, height, insets } of [SMALL_PHONE, PHONE]) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
+    await waitForRendering(page);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${name}.${colorScheme}-${width}`);

@@ -13,8 +13,8 @@ type ProfileComponent = ComponentType<{ profile: Profile }>;
 /** The route passes in the parts that belong to other features. */
 interface DashboardScreenProps {
   rowGroups: ProfileComponent[][];
-  HeaderAction?: ProfileComponent;
-  HeroAction?: ProfileComponent;
+  HeaderAction: ProfileComponent;
+  HeroAction: ProfileComponent;
 }
 
 const skeleton = (
@@ -33,12 +33,12 @@ export function DashboardScreen({ rowGroups, HeaderAction, HeroAction }: Dashboa
           cachedAt={query.dataUpdatedAt}
           actions={
             <>
-              {HeaderAction && <HeaderAction profile={profile} />}
+              <HeaderAction profile={profile} />
               <ProfileOptionsButton profile={profile} />
             </>
           }
         >
-          <HeroCard profile={profile} action={HeroAction && <HeroAction profile={profile} />} />
+          <HeroCard profile={profile} action={<HeroAction profile={profile} />} />
           {rowGroups.map((rows, groupIndex) => (
             <ListGroup key={groupIndex}>
               {rows.map((Row, rowIndex) => (
