@@ -30,6 +30,7 @@ test('permission denied', async ({ page, context }) => {
   await openPrivacy(page);
   await getButton(page, 'Set from current location').click();
   await getText(page, 'Location access was declined').waitFor();
+  await getText(page, 'Show my activity').scrollIntoViewIfNeeded();
   await captureScreen(page, 'profiles-privacy/permission-denied');
 });
 

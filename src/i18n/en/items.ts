@@ -5,7 +5,7 @@ export const items = {
   count_other: '{{count}} items',
   countWithHidden: '{{total}}, {{hiddenCount}} hidden',
   emptyTitle: 'Add what you offer',
-  emptyMessage: 'Show your products and services on your page, with pictures and prices.',
+  emptyMessage: 'Show your products and services on your page, with images and prices.',
   add: 'Add item',
   hiddenBadge: 'Hidden',
   newTitle: 'New item',

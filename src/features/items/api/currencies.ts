@@ -6,11 +6,13 @@ export function useCurrenciesQuery() {
 }
 
 const convertToOptions = (currencies: Currency[]) =>
-  currencies.map(({ code, name, symbol }) => ({
-    value: code,
-    title: name,
-    subtitle: symbol === code ? code : `${code} · ${symbol}`,
-  }));
+  currencies
+    .map(({ code, name, symbol }) => ({
+      value: code,
+      title: name,
+      subtitle: symbol === code ? code : `${code} · ${symbol}`,
+    }))
+    .sort((first, second) => (first.title.toLowerCase() < second.title.toLowerCase() ? -1 : 1));
 
 export function useCurrencyOptionsQuery() {
   return useQuery({ ...listCurrenciesOptions(), select: convertToOptions });

@@ -13,6 +13,7 @@ interface AddressCardProps {
   isSaving: boolean;
 }
 
+/** The fields have no counters, since a real address is far below the limits. */
 export function AddressCard({ form, isSaving }: AddressCardProps) {
   const { t } = useTranslation();
   const countryOptionsQuery = useCountryOptionsQuery();
@@ -25,6 +26,7 @@ export function AddressCard({ form, isSaving }: AddressCardProps) {
         rule={textRules.addressLine}
         label={t('privacy.street')}
         placeholder={t('privacy.streetPlaceholder')}
+        counter={undefined}
         readOnly={isSaving}
         autoCapitalize="words"
         autoComplete="street-address"
@@ -39,6 +41,7 @@ export function AddressCard({ form, isSaving }: AddressCardProps) {
         rule={textRules.city}
         label={t('privacy.city')}
         placeholder={t('privacy.cityPlaceholder')}
+        counter={undefined}
         readOnly={isSaving}
         autoCapitalize="words"
         autoComplete="postal-address-locality"
