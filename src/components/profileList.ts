@@ -147,11 +147,10 @@ export function createProfileList<
   /** Shows the order of all entries at once. Never rejects: a failure rolls it back with a toast. */
   function reorderOptimistically(profileId: string, orderedIds: string[]): Promise<void> {
     const apply = (entries: Entry[]) =>
-      entries.map((entry) =>
-        orderedIds.includes(entry.id)
-          ? { ...entry, position: orderedIds.indexOf(entry.id) }
-          : entry,
-      );
+      entries.map((entry) => {
+        const position = orderedIds.indexOf(entry.id);
+        return position === -1 || position === entry.position ? entry : { ...entry, position };
+      });
     const write = enqueueWrite(profileId, async () => {
       const { data } = await config.reorder({ path: { id: profileId }, body: { orderedIds } });
       await updateCache(profileId, () => data);

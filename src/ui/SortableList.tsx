@@ -1,7 +1,7 @@
-import { use } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use, useCallback, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { i18n } from '@/i18n';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { MOTION_DURATION_MS } from '@/theme';
 import { Card } from './Card';
@@ -11,6 +11,7 @@ import { SortableRow, type SortableRowContent } from './SortableRow';
 
 interface SortableListProps<Entry> {
   entries: Entry[];
+  /** With a stable function, a change re-renders only the rows whose entry or index changed. */
   getRowContent: (entry: Entry) => SortableRowContent;
   /** Receives the ids of all `entries`. The list shows `entries`, so the caller updates them. */
   onReorder: (orderedIds: string[]) => unknown;
@@ -18,10 +19,16 @@ interface SortableListProps<Entry> {
 
 const getEntryId = (entry: { id: string }) => entry.id;
 
+function listMoveActions(index: number, lastIndex: number) {
+  return [
+    ...(index > 0 ? [{ name: 'moveUp', label: i18n.t('lists.moveUp') }] : []),
+    ...(index < lastIndex ? [{ name: 'moveDown', label: i18n.t('lists.moveDown') }] : []),
+  ];
+}
+
 /** A card of rows with drag handles, inside a scrolling `Screen`. Offline, the order is fixed. */
 export function SortableList<Entry extends { id: string }>(props: SortableListProps<Entry>) {
   const { entries, getRowContent, onReorder } = props;
-  const { t } = useTranslation();
   const scrollRef = use(ScreenScrollContext);
   const isDraggable = useIsOnline() && entries.length > 1;
 
@@ -30,35 +37,38 @@ export function SortableList<Entry extends { id: string }>(props: SortableListPr
     orderedIds.splice(targetIndex, 0, id);
     playLightHaptic();
     AccessibilityInfo.announceForAccessibility(
-      t('lists.moved', { position: targetIndex + 1, total: entries.length }),
+      i18n.t('lists.moved', { position: targetIndex + 1, total: entries.length }),
     );
     onReorder(orderedIds);
   }
 
-  function listMoveActions(index: number) {
-    if (!isDraggable) return [];
-    return [
-      ...(index > 0 ? [{ name: 'moveUp', label: t('lists.moveUp') }] : []),
-      ...(index < entries.length - 1 ? [{ name: 'moveDown', label: t('lists.moveDown') }] : []),
-    ];
-  }
+  // The grid re-renders every row when `renderRow` changes, so it must not depend on `entries`.
+  const moveEntryRef = useRef(moveEntry);
+  useEffect(() => {
+    moveEntryRef.current = moveEntry;
+  });
+  const lastIndex = entries.length - 1;
+  const renderRow = useCallback<SortableGridRenderItem<Entry>>(
+    ({ item, index }) => (
+      <SortableRow
+        {...getRowContent(item)}
+        hasDivider={index > 0}
+        isDraggable={isDraggable}
+        accessibilityActions={isDraggable ? listMoveActions(index, lastIndex) : []}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          moveEntryRef.current(item.id, actionName === 'moveUp' ? index - 1 : index + 1)
+        }
+      />
+    ),
+    [getRowContent, isDraggable, lastIndex],
+  );
 
   return (
     <Card isFlush>
       <Sortable.Grid
         data={entries}
         keyExtractor={getEntryId}
-        renderItem={({ item, index }) => (
-          <SortableRow
-            {...getRowContent(item)}
-            hasDivider={index > 0}
-            isDraggable={isDraggable}
-            accessibilityActions={listMoveActions(index)}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-              moveEntry(item.id, actionName === 'moveUp' ? index - 1 : index + 1)
-            }
-          />
-        )}
+        renderItem={renderRow}
         onDragStart={playLightHaptic}
         onDragEnd={({ key, fromIndex, toIndex }) => {
           if (toIndex !== fromIndex) moveEntry(key, toIndex);

@@ -1,6 +1,7 @@
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits, type Link } from '@/api';
 import { useProfileId } from '@/api/profileCache';
@@ -34,6 +35,17 @@ function StarButton({ link }: { link: Link }) {
   );
 }
 
+function buildRowContent(link: Link, nowMs: number) {
+  const status = getLinkStatus(link, nowMs);
+  return {
+    title: link.title,
+    subtitle: getLinkSubtitle(link, status),
+    badge: getStatusBadge(status),
+    action: <StarButton link={link} />,
+    onPress: () => navigateToProfile(link.profileId, `links/${link.id}`),
+  };
+}
+
 interface LinkGroupProps {
   title: string;
   links: Link[];
@@ -42,19 +54,8 @@ interface LinkGroupProps {
 
 function LinkGroup({ title, links, onReorder }: LinkGroupProps) {
   const nowMs = useScheduleClock(links);
+  const getRowContent = useCallback((link: Link) => buildRowContent(link, nowMs), [nowMs]);
   if (links.length === 0) return null;
-
-  function getRowContent(link: Link) {
-    const status = getLinkStatus(link, nowMs);
-    return {
-      title: link.title,
-      subtitle: getLinkSubtitle(link, status),
-      badge: getStatusBadge(status),
-      action: <StarButton link={link} />,
-      onPress: () => navigateToProfile(link.profileId, `links/${link.id}`),
-    };
-  }
-
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
