@@ -13,6 +13,10 @@ export default defineConfig(eslint.configs.recommended, typescriptEslint.configs
   rules: {
     '@typescript-eslint/no-floating-promises': 'error',
     '@typescript-eslint/no-misused-promises': 'error',
+    'no-restricted-properties': [
+      'error',
+      { property: 'transaction', message: 'Use runTransaction from db/database.ts.' },
+    ],
     'no-restricted-imports': [
       'error',
       {

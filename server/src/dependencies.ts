@@ -28,7 +28,11 @@ export function createDependencies(
     config,
     logger,
     database: connectDatabase(config.DATABASE_URL, logger),
-    reportingDatabase: connectDatabase(config.DATABASE_URL, logger, { max: 4 }),
+    reportingDatabase: connectDatabase(config.DATABASE_URL, logger, {
+      max: 4,
+      // Longer than the statement timeout of analytics, which also stops the query in PostgreSQL.
+      checkoutTimeoutMs: 20_000,
+    }),
     mailer: replacements.mailer ?? createSmtpMailer(config),
     clock: replacements.clock ?? systemClock,
     geoLocator: replacements.geoLocator ?? createDbIpGeoLocator(),

@@ -15,6 +15,10 @@ export async function runServer(app: RequestListener, dependencies: Dependencies
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info('Shutting down');
+  // `close` ends only idle connections. A proxy that keeps reusing one would block the exit.
+  server.prependListener('request', (_request, response) => {
+    response.setHeader('Connection', 'close');
+  });
   await Promise.all([server[Symbol.asyncDispose](), jobRunner.stop()]);
   await closeDependencies(dependencies);
 }

@@ -1,4 +1,5 @@
 import { and, count, eq } from 'drizzle-orm';
+import { runTransaction } from '../db/database.ts';
 import { accounts, organisations } from '../db/schema/index.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Organisation } from '../modules/organisations/schemas.ts';
@@ -36,7 +37,7 @@ export async function listOrganisations({ database }: Dependencies): Promise<str
 
 /** Resets the roles, so that a later organisation with `domain` inherits no admins. */
 export function removeOrganisation({ database }: Dependencies, domain: string): Promise<string> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const { rowCount } = await transaction
       .delete(organisations)
       .where(eq(organisations.domain, domain));

@@ -12,7 +12,7 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
 
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and socket errors.
 const UNAVAILABLE_CODE_PATTERN =
-  /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
+  /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/;
 // pg reports these conditions without a code.
 const UNAVAILABLE_MESSAGE_PATTERN = /Connection terminated|trying to connect|not queryable/;
 

@@ -1,6 +1,7 @@
 import { PgBoss } from 'pg-boss';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../test/test-server.ts';
+import { waitUntil } from '../test/wait.ts';
 import { startJobRunner } from './job-runner.ts';
 
 const server = await startTestServer();
@@ -9,7 +10,6 @@ const secondServer = await startTestServer({ DATABASE_URL: server.config.DATABAS
 const controlServer = await startTestServer();
 const databaseName = new URL(server.config.DATABASE_URL).pathname.slice(1);
 
-const waitUntil = (assertion) => vi.waitFor(assertion, { timeout: 50_000 });
 const waitForLog = (message) => waitUntil(() => expect(server.logLines.join()).toContain(message));
 
 // 29 February, so that only `enqueueJob` runs the job.

@@ -13,11 +13,12 @@ export interface JobRunner {
 const START_RETRY_DELAY_MS = 3000;
 
 /** Logs a failure instead of throwing it: pg-boss would store the error's query parameters. */
-async function runJob(dependencies: Dependencies, job: ScheduledJob): Promise<void> {
+async function runJob(dependencies: Dependencies, job: ScheduledJob, jobId: string | undefined) {
   try {
     await job.run(dependencies);
+    dependencies.logger.info({ jobName: job.name, jobId }, 'Job completed');
   } catch (error) {
-    dependencies.logger.error({ error, jobName: job.name }, 'Job failed');
+    dependencies.logger.error({ error, jobName: job.name, jobId }, 'Job failed');
   }
 }
 
@@ -28,7 +29,9 @@ async function startWorkers(boss: PgBoss, dependencies: Dependencies, jobs: Sche
     await boss.schedule(name, cron, null, { missed: 'once' });
   }
   // `work` runs no query, so a retry of this function never registers a worker twice.
-  for (const job of jobs) await boss.work(job.name, () => runJob(dependencies, job));
+  for (const job of jobs) {
+    await boss.work(job.name, ([queuedJob]) => runJob(dependencies, job, queuedJob?.id));
+  }
 }
 
 /** Starts in the background and retries while PostgreSQL is unreachable. */

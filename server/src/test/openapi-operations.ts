@@ -7,13 +7,17 @@ interface OperationObject {
   requestBody?: { content: Record<string, { schema: { $ref?: string } }> };
 }
 
+interface BodySchema {
+  example?: object;
+  properties?: object;
+}
+
 const paths: Record<string, Record<string, unknown>> = document.paths;
 const schemas: Record<string, object> = document.components.schemas;
 
-function findBodyExample({ requestBody }: OperationObject): object | undefined {
+function findBodySchema({ requestBody }: OperationObject): BodySchema | undefined {
   const schemaName = requestBody?.content['application/json']?.schema.$ref?.split('/').at(-1);
-  const schema = schemaName === undefined ? undefined : schemas[schemaName];
-  return schema && 'example' in schema ? (schema.example as object) : undefined;
+  return schemaName === undefined ? undefined : schemas[schemaName];
 }
 
 function buildQueryExample({ parameters = [] }: OperationObject) {
@@ -29,7 +33,8 @@ export const operations = Object.entries(paths).flatMap(([path, pathItem]) =>
     operationId: operation.operationId,
     requiresToken: operation.security.length > 0,
     isMultipart: operation.requestBody?.content['multipart/form-data'] !== undefined,
-    bodyExample: findBodyExample(operation),
+    bodyExample: findBodySchema(operation)?.example,
+    bodyFieldNames: Object.keys(findBodySchema(operation)?.properties ?? {}),
     queryExample: buildQueryExample(operation),
   })),
 );

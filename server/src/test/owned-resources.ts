@@ -33,7 +33,9 @@ export function fillPath(path: string, ids: Record<string, string>): string {
   });
 }
 
-const examplePng = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+export const examplePng = await sharp({
+  create: { width: 8, height: 8, channels: 3, background: 'red' },
+})
   .png()
   .toBuffer();
 

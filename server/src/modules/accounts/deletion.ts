@@ -1,5 +1,10 @@
 import { and, eq, lte } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/database.ts';
+import {
+  BULK_TIMEOUT_MS,
+  getOnlyRow,
+  runTransaction,
+  type QueryExecutor,
+} from '../../db/database.ts';
 import { accounts, profiles } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addSeconds } from '../../lib/clock.ts';
@@ -31,7 +36,7 @@ export async function requestAccountDeletion(
 ): Promise<{ purgeAt: Date; isMailSent: boolean }> {
   const now = clock.now();
   const matchesId = eq(accounts.id, accountId);
-  const { email, purgeAt } = await database.transaction(async (transaction) => {
+  const { email, purgeAt } = await runTransaction(database, async (transaction) => {
     const account = getOnlyRow(
       await transaction.select().from(accounts).where(matchesId).for('no key update'),
     );
@@ -66,7 +71,7 @@ export async function purgeAccounts({ database, clock, logger }: Dependencies): 
   const isDue = lte(accounts.deletionRequestedAt, addSeconds(clock.now(), -PURGE_DELAY_SECONDS));
   const dueAccounts = await database.select().from(accounts).where(isDue);
   for (const { id, email } of dueAccounts) {
-    await database.transaction(async (transaction) => {
+    const purgeAccount = async (transaction: QueryExecutor) => {
       // `isDue` is checked again, since the deletion may have been canceled after the SELECT.
       const { rowCount } = await transaction
         .delete(accounts)
@@ -74,6 +79,7 @@ export async function purgeAccounts({ database, clock, logger }: Dependencies): 
       if (rowCount === 0) return;
       await deleteSignInRecords(transaction, email);
       logger.info({ accountId: id }, 'Account purged');
-    });
+    };
+    await runTransaction(database, purgeAccount, { timeoutMs: BULK_TIMEOUT_MS });
   }
 }

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { getOnlyRow, type Database } from '../../db/database.ts';
+import { getOnlyRow, runTransaction, type Database } from '../../db/database.ts';
 import type { eventKind } from '../../db/schema/index.ts';
 import type { Period } from './period.ts';
 import type { DeviceCount, LinkClickCount } from './schemas.ts';
@@ -94,7 +94,7 @@ export function buildCountQuery({ profileId, kind, period }: EventFilter): SQL {
 }
 
 export function countEvents(database: Database, filter: EventFilter): Promise<EventCounts> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await transaction.execute(TRANSACTION_SETTINGS);
     const { rows } = await transaction.execute<EventCounts>(buildCountQuery(filter));
     return getOnlyRow(rows);

@@ -1,5 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm';
-import type { QueryExecutor } from '../../db/database.ts';
+import { runTransaction, type QueryExecutor } from '../../db/database.ts';
 import { accounts, devices, sessions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ProblemError } from '../../http/problem.ts';
@@ -43,7 +43,7 @@ export function signInWithDevice(
 ): Promise<SignInResult> {
   const now = clock.now();
   const token = generateToken();
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const { id: deviceId, accountId, name } = await lockActiveDevice(transaction, deviceToken, now);
     const fields = {
       tokenHash: hashSecret(token),

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { QueryExecutor } from '../../db/database.ts';
+import { runTransaction, type QueryExecutor } from '../../db/database.ts';
 import { signInCodes } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ProblemError } from '../../http/problem.ts';
@@ -51,7 +51,7 @@ export async function verifyCode(
   verification: CodeVerification,
 ): Promise<SignInResult> {
   const now = clock.now();
-  const outcome = await database.transaction(async (transaction) => {
+  const outcome = await runTransaction(database, async (transaction) => {
     const rejection = await redeemCode(transaction, verification, now);
     if (rejection) return rejection;
     const accountId = await upsertAccount(transaction, verification.email, now);

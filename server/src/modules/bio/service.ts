@@ -1,5 +1,5 @@
 import { and, desc, eq, lte } from 'drizzle-orm';
-import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { getOnlyRow, runTransaction, type QueryExecutor } from '../../db/database.ts';
 import { bioRevisions, profiles } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError, ProblemError } from '../../http/problem.ts';
@@ -71,7 +71,7 @@ export async function saveBio(
   key: OwnedProfileKey,
   { deviceName, ...save }: BioSave & { deviceName: string },
 ): Promise<Profile> {
-  const row = await database.transaction(async (transaction) => {
+  const row = await runTransaction(database, async (transaction) => {
     const profile = await lockOwnedProfile(transaction, key);
     if (save.bio === profile.bio) return profile;
     if (save.baseVersion !== profile.bioVersion) {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { QueryExecutor } from '../../db/database.ts';
+import { runTransaction, type QueryExecutor } from '../../db/database.ts';
 import { locations } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError } from '../../http/problem.ts';
@@ -39,7 +39,7 @@ export function updateLocation(
   key: OwnedProfileKey,
   update: LocationUpdate,
 ): Promise<Location> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const profile = await lockOwnedProfile(transaction, key);
     const location = { ...(await readLocation(transaction, profile.id)), ...update };
     assertCompleteCoordinates(location);

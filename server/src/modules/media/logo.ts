@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/database.ts';
+import { getOnlyRow, runTransaction } from '../../db/database.ts';
 import { profiles } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getOwnedProfile, lockOwnedProfile, type OwnedProfileKey } from '../profiles/ownership.ts';
@@ -17,7 +17,7 @@ export async function replaceLogo(
   // Decoding is expensive, so it follows the ownership check and precedes the lock.
   await getOwnedProfile(database, key);
   const content = file && (await convertImage(file));
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const profile = await lockOwnedProfile(transaction, key);
     const logoImageId = await replaceImage(transaction, {
       profileId: profile.id,

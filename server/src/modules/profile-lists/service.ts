@@ -1,7 +1,7 @@
 // The rules that links, items and pages share. Every write holds the lock of the profile's row.
 import { randomUUID } from 'node:crypto';
 import { and, eq, getTableName, max, sql, type SQL } from 'drizzle-orm';
-import type { Database, QueryExecutor } from '../../db/database.ts';
+import { runTransaction, type Database, type QueryExecutor } from '../../db/database.ts';
 import { isConstraintViolation } from '../../db/errors.ts';
 import { profiles, type items, type links, type pages } from '../../db/schema/index.ts';
 import { createNotFoundError, ProblemError } from '../../http/problem.ts';
@@ -78,7 +78,7 @@ export function writeOwnedEntry<Result>(
   key: OwnedEntryKey,
   writeRow: (transaction: QueryExecutor) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const profileId = await getOwnedEntryProfileId(transaction, list, key);
     await lockOwnedProfile(transaction, { accountId: key.accountId, profileId });
     // The previous holder of the lock may have deleted the entry.
@@ -97,7 +97,7 @@ export async function createEntry<Row>(
   const { resourceName, limit } = list;
   const id = creation.id?.toLowerCase() ?? randomUUID();
   try {
-    return await database.transaction(async (transaction) => {
+    return await runTransaction(database, async (transaction) => {
       const { id: profileId } = await lockOwnedProfile(transaction, key);
       const entryIds = await listEntryIds(transaction, list, profileId);
       if (entryIds.includes(id)) return creation.updateRow(transaction, id);
@@ -124,7 +124,7 @@ export async function reorderEntries(
   key: OwnedProfileKey,
   orderedIds: string[],
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const { id: profileId } = await lockOwnedProfile(transaction, key);
     const entryIds = await listEntryIds(transaction, list, profileId);
     const isSameSet =

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, ne } from 'drizzle-orm';
-import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import {
+  BULK_TIMEOUT_MS,
+  getOnlyRow,
+  runTransaction,
+  type QueryExecutor,
+} from '../../db/database.ts';
 import { isConstraintViolation } from '../../db/errors.ts';
 import { categories, profiles } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -49,7 +54,7 @@ export async function createProfile(
   const now = clock.now();
   const isOwned = eq(profiles.ownerId, accountId);
   try {
-    return await database.transaction(async (transaction) => {
+    return await runTransaction(database, async (transaction) => {
       await assertCategoryExists(transaction, fields.categoryId);
       await lockAccount(transaction, accountId);
       const otherProfileCount = await transaction.$count(
@@ -87,7 +92,7 @@ export function updateProfile(
   key: OwnedProfileKey,
   update: ProfileUpdate,
 ): Promise<Profile> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const profile = { ...(await lockOwnedProfile(transaction, key)), ...update };
     if (update.categoryId) await assertCategoryExists(transaction, update.categoryId);
     if (profile.status === 'live' && profile.suspendedAt) {
@@ -114,5 +119,9 @@ export function updateProfile(
 
 export async function deleteProfile({ database }: Dependencies, key: OwnedProfileKey) {
   const { id } = await getOwnedProfile(database, key);
-  await database.delete(profiles).where(eq(profiles.id, id));
+  await runTransaction(
+    database,
+    (transaction) => transaction.delete(profiles).where(eq(profiles.id, id)),
+    { timeoutMs: BULK_TIMEOUT_MS },
+  );
 }

@@ -1,4 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm';
+import { runTransaction } from '../../db/database.ts';
 import { sessions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/problem.ts';
@@ -34,7 +35,7 @@ export function revokeSession(
     eq(sessions.id, sessionId),
     eq(sessions.accountId, currentSession.accountId),
   );
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [target] = await transaction.select().from(sessions).where(isTarget);
     if (!target) throw createNotFoundError('session', sessionId);
     // The device is locked before the session, as in `signInWithDevice`, to avoid a deadlock.
