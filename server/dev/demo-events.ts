@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import type { Database } from '../src/db/database.ts';
-import { addSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../src/lib/clock.ts';
-import { UNKNOWN_LOCATION } from '../src/modules/analytics/count-events.ts';
+import { BULK_TIMEOUT_MS, runTransaction, type Database } from '../src/db/database.ts';
+import { addSeconds, formatUtcDate, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../src/lib/clock.ts';
+import { UNKNOWN_LOCATION } from '../src/lib/geo-locator.ts';
 import { getLinkStatus, type LinkSchedule } from '../src/modules/links/status.ts';
 
 export interface Audience {
@@ -98,16 +98,19 @@ function buildDay(traffic: Traffic, todayStart: Date, daysAgo: number) {
 
 /** Inserts a year of growing traffic that peaks at weekends and ends at `now`. */
 export async function insertDemoEvents(database: Database, traffic: Traffic, now: Date) {
-  const todayStart = new Date(now.toISOString().slice(0, 10));
+  const todayStart = new Date(formatUtcDate(now));
   const rows = Array.from({ length: DAY_COUNT }, (_, daysAgo) =>
     buildDay(traffic, todayStart, daysAgo),
   )
     .flat()
     .filter(({ at }) => at <= now);
   // One JSON parameter, since the rows have more values than a statement can have parameters.
-  await database.execute(sql`
+  const statement = sql`
     insert into events (profile_id, kind, link_id, visitor_hash, country, city, device, at)
     select profile_id, kind, link_id, visitor_hash, country, city, device, at
     from json_populate_recordset(null::events, ${JSON.stringify(rows)})
-  `);
+  `;
+  await runTransaction(database, (transaction) => transaction.execute(statement), {
+    timeoutMs: BULK_TIMEOUT_MS,
+  });
 }

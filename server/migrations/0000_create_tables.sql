@@ -1,5 +1,7 @@
 CREATE TYPE "public"."feature_request_category" AS ENUM('profiles', 'links', 'analytics', 'account', 'other');--> statement-breakpoint
 CREATE TYPE "public"."organisation_role" AS ENUM('member', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."device_type" AS ENUM('mobile', 'desktop', 'tablet', 'other');--> statement-breakpoint
+CREATE TYPE "public"."event_kind" AS ENUM('view', 'click');--> statement-breakpoint
 CREATE TYPE "public"."item_kind" AS ENUM('product', 'service');--> statement-breakpoint
 CREATE TYPE "public"."button_shape" AS ENUM('rounded', 'square', 'pill');--> statement-breakpoint
 CREATE TYPE "public"."profile_status" AS ENUM('draft', 'live');--> statement-breakpoint
@@ -70,6 +72,24 @@ CREATE TABLE "sign_in_codes" (
 	"resend_allowed_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"kind" "event_kind" NOT NULL,
+	"link_id" uuid,
+	"visitor_hash" text NOT NULL,
+	"visitor_key" bigint GENERATED ALWAYS AS (hashtextextended(visitor_hash, 0)) STORED,
+	"country" text NOT NULL,
+	"city" text NOT NULL,
+	"device" "device_type" NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "visitor_salts" (
+	"day" date PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -121,6 +141,15 @@ CREATE TABLE "images" (
 	"content" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "policies" (
+	"id" text NOT NULL,
+	"version" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "policies_id_version_pk" PRIMARY KEY("id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "bio_revisions" (
 	"profile_id" uuid NOT NULL,
 	"bio_version" integer NOT NULL,
@@ -158,11 +187,17 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_handle_unique" UNIQUE("handle")
 );
 --> statement-breakpoint
+CREATE TABLE "suspended_handles" (
+	"handle" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feature_requests" ADD CONSTRAINT "feature_requests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leaderboard_prefs" ADD CONSTRAINT "leaderboard_prefs_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -174,6 +209,7 @@ ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" 
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_logo_image_id_images_id_fk" FOREIGN KEY ("logo_image_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspended_handles" ADD CONSTRAINT "suspended_handles_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_account_id_index" ON "devices" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "feature_requests_account_id_index" ON "feature_requests" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
@@ -183,4 +219,5 @@ CREATE INDEX "items_image_id_index" ON "items" USING btree ("image_id");--> stat
 CREATE INDEX "links_profile_id_index" ON "links" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "images_profile_id_index" ON "images" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_index" ON "profiles" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "profiles_logo_image_id_index" ON "profiles" USING btree ("logo_image_id");
+CREATE INDEX "profiles_logo_image_id_index" ON "profiles" USING btree ("logo_image_id");--> statement-breakpoint
+CREATE INDEX "suspended_handles_account_id_index" ON "suspended_handles" USING btree ("account_id");

@@ -6,10 +6,12 @@ import { API_BASE_PATH, createApiRouter } from './http/api-router.ts';
 import { createRequestLogger } from './http/request-logger.ts';
 import { createHealthRouter } from './modules/health/routes.ts';
 import { createMediaRouter } from './modules/media/public-routes.ts';
+import { createDocumentCache } from './modules/public-site/document-cache.ts';
 import { createErrorPages } from './modules/public-site/error-pages.ts';
 import { createPublicSiteRouter } from './modules/public-site/routes.ts';
 
 export function createApp(dependencies: Dependencies): Express {
+  const documentCache = createDocumentCache(dependencies.clock);
   const app = express();
   app.set('trust proxy', dependencies.config.TRUST_PROXY);
   app.disable('etag');
@@ -32,9 +34,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(
     API_BASE_PATH,
     createRequestLogger(dependencies.logger),
-    createApiRouter(dependencies, apiRoutes),
+    createApiRouter(dependencies, documentCache, apiRoutes),
   );
-  app.use(createPublicSiteRouter(dependencies));
+  app.use(createPublicSiteRouter(dependencies, documentCache));
   app.use(createMediaRouter(dependencies));
   app.use(createHealthRouter(dependencies));
   app.use(createErrorPages(dependencies));

@@ -28,7 +28,7 @@ export const limits = {
   accountPurgeDays: 21,
 } as const;
 
-/** Lengths count grapheme clusters, and `maxBytes` UTF-8 bytes, of the normalised text. */
+/** Lengths count grapheme clusters, and `maxBytes` UTF-8 bytes, of the normalized text. */
 export const textRules = {
   displayName: { minLength: 0, maxLength: 60, maxBytes: 4000, multiline: false },
   tagline: { minLength: 0, maxLength: 100, maxBytes: 4000, multiline: false },

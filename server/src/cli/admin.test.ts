@@ -107,6 +107,9 @@ describe('profile', () => {
     await runAdmin('profile', 'suspend', profile.publicUrl);
     return {
       handle: profile.handle,
+      api,
+      deleteProfile: () => api.delete(profilePath).expect(204),
+      recreateProfile: () => api.post('/profiles').send({ ...profile, id: undefined }),
       publishProfile: () => api.patch(profilePath).send({ status: 'live' }),
     };
   }
@@ -124,6 +127,31 @@ describe('profile', () => {
       code: 'profile_suspended',
       supportEmail: 'support@awning.example',
     });
+  });
+
+  test('a suspended profile cannot be deleted and recreated', async () => {
+    const { deleteProfile, recreateProfile } = await createSuspendedOwner();
+
+    await deleteProfile();
+
+    expect((await recreateProfile()).body.code).toBe('handle_taken');
+  });
+
+  test('the handle of a deleted suspended profile is reported as taken', async () => {
+    const { api, handle, deleteProfile } = await createSuspendedOwner();
+
+    await deleteProfile();
+
+    expect((await api.get(`/handles/${handle}/available`)).body.reason).toBe('taken');
+  });
+
+  test('restore frees the handle of a deleted profile', async () => {
+    const { handle, deleteProfile, recreateProfile } = await createSuspendedOwner();
+    await deleteProfile();
+
+    await runAdmin('profile', 'restore', handle);
+
+    expect((await recreateProfile()).status).toBe(201);
   });
 
   test('restore allows Publish', async () => {

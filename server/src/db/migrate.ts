@@ -5,7 +5,7 @@ import pg from 'pg';
 
 const migrationsDirectory = path.join(import.meta.dirname, '../../migrations');
 
-/** Applies pending migrations. An advisory lock serialises concurrent runs. */
+/** Applies pending migrations. An advisory lock serializes concurrent runs. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();

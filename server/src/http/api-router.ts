@@ -2,8 +2,10 @@ import express, { Router, type Request } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Dependencies } from '../dependencies.ts';
 import { limits } from '../limits.ts';
+import { createDeletionPendingError } from '../modules/accounts/service.ts';
 import { authenticateToken, type Session } from '../modules/auth/sessions.ts';
 import { createSignInLimiters } from '../modules/auth/sign-in-limiters.ts';
+import type { DocumentCache } from '../modules/public-site/document-cache.ts';
 import type { Access, Route } from './define-route.ts';
 import { createProblemHandler } from './error-handler.ts';
 import { ProblemError } from './problem.ts';
@@ -11,8 +13,16 @@ import { enforceRateLimit } from './rate-limit.ts';
 
 export const API_BASE_PATH = '/api/v1';
 
-export function createApiRouter(dependencies: Dependencies, routes: Route[]): Router {
-  const context = { ...dependencies, signInLimiters: createSignInLimiters(dependencies.database) };
+export function createApiRouter(
+  dependencies: Dependencies,
+  documentCache: DocumentCache,
+  routes: Route[],
+): Router {
+  const context = {
+    ...dependencies,
+    documentCache,
+    signInLimiters: createSignInLimiters(dependencies.database),
+  };
   const sessionLimiter = new RateLimiterMemory({
     keyPrefix: 'requests_per_session',
     points: limits.requestsPerSessionPerMinute,
@@ -28,10 +38,7 @@ export function createApiRouter(dependencies: Dependencies, routes: Route[]): Ro
     }
     await enforceRateLimit(sessionLimiter, session.id);
     if (access === 'account' && session.isDeletionPending) {
-      throw new ProblemError(
-        'account_deletion_pending',
-        `Account id=${session.accountId} is scheduled for deletion`,
-      );
+      throw createDeletionPendingError(session.accountId);
     }
     return session;
   }
@@ -46,9 +53,9 @@ export function createApiRouter(dependencies: Dependencies, routes: Route[]): Ro
     router[route.method](expressPath, async (request, response) => {
       const session = await authorizeRequest(request, route.access);
       const result = await route.execute(context, { request, response, session });
+      if ('contentType' in route.response) return;
       response.status(route.response.status);
       if (route.response.status === 204) response.end();
-      else if ('contentType' in route.response) response.type('html').send(result);
       else response.json(result);
     });
   }

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import type { Session } from '../modules/auth/sessions.ts';
 import type { SignInLimiters } from '../modules/auth/sign-in-limiters.ts';
+import type { DocumentCache } from '../modules/public-site/document-cache.ts';
 import { parseInput, parsePathParams } from './parse-input.ts';
 import type { ProblemCode } from './problem.ts';
 import { readUploadedFile } from './upload.ts';
@@ -15,6 +16,7 @@ import { readUploadedFile } from './upload.ts';
 export type Access = 'public' | 'account' | 'session';
 
 export interface RouteContext extends Dependencies {
+  documentCache: DocumentCache;
   signInLimiters: SignInLimiters;
 }
 
@@ -31,7 +33,7 @@ interface RouteDescription {
   body?: z.ZodType;
   /** Takes a multipart body with one image in the field `file`, instead of a JSON body. */
   upload?: true;
-  /** `contentType` defaults to `application/json`. */
+  /** The handler returns a JSON body, or with `contentType` sends the response itself. */
   response:
     | { status: 200 | 201; schema: z.ZodType }
     | { status: 200; contentType: 'text/html'; schema: z.ZodString }
@@ -61,6 +63,7 @@ interface HandlerInput<Description extends RouteDescription> {
 
 type HandlerResult<Description extends RouteDescription> = Description['response'] extends {
   schema: infer Schema extends z.ZodType;
+  contentType?: never;
 }
   ? z.output<Schema>
   : unknown;

@@ -19,7 +19,7 @@ export function describeIssue(code: FieldErrorCode, message: string) {
   return { message, params: { fieldErrorCode: code } };
 }
 
-/** A string that is normalised, then checked against one of `textRules`. */
+/** A string that is normalized, then checked against one of `textRules`. */
 export function createTextSchema(rule: TextRule) {
   const expectation = `${rule.minLength} to ${rule.maxLength} grapheme clusters and at most ${rule.maxBytes} UTF-8 bytes`;
   return z
@@ -37,7 +37,7 @@ export function createTextSchema(rule: TextRule) {
     .describe(`After normalisation, ${expectation}`);
 }
 
-export const idParamsSchema = z.object({ id: z.uuid() });
+export const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 
 export const clientIdSchema = z
   .uuid()

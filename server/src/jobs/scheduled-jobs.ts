@@ -1,9 +1,8 @@
-import { lt } from 'drizzle-orm';
-import { visitorSalts } from '../db/schema/index.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { purgeAccounts } from '../modules/accounts/deletion.ts';
 import { deleteExpiredSessions } from '../modules/auth/sessions.ts';
 import { deleteExpiredCodes } from '../modules/auth/sign-in-records.ts';
+import { deleteExpiredSalts } from '../modules/tracking/salts.ts';
 
 export interface ScheduledJob {
   name: string;
@@ -11,11 +10,6 @@ export interface ScheduledJob {
   cron: string;
   /** Must process everything that is due, since a failed run is retried only by the next one. */
   run(dependencies: Dependencies): Promise<void>;
-}
-
-export async function deleteExpiredSalts({ database, clock }: Dependencies): Promise<void> {
-  const currentDay = clock.now().toISOString().slice(0, 10);
-  await database.delete(visitorSalts).where(lt(visitorSalts.day, currentDay));
 }
 
 export const scheduledJobs: ScheduledJob[] = [

@@ -16,7 +16,8 @@ export interface GeoLocator {
 
 type DbIpRecord = Response & { country_code?: string; city?: string };
 
-const UNKNOWN = 'Unknown';
+/** The country or city of an IP address that has no known location. */
+export const UNKNOWN_LOCATION = 'Unknown';
 const DECODED_VALUE_CACHE_SIZE = 10_000;
 // DB-IP appends a district to some cities: "Berlin (Bezirk Mitte)".
 const DISTRICT_SUFFIX_PATTERN = /\s*\(.*$/;
@@ -38,12 +39,12 @@ export function createDbIpGeoLocator(): GeoLocator {
   return {
     locateAddress(ipAddress) {
       const ipVersion = isIP(ipAddress);
-      if (ipVersion === 0) return { country: UNKNOWN, city: UNKNOWN };
+      if (ipVersion === 0) return { country: UNKNOWN_LOCATION, city: UNKNOWN_LOCATION };
       const reader = (readersByIpVersion[ipVersion] ??= openReader(ipVersion));
       const record = reader.get(ipAddress);
       return {
-        country: record?.country_code || UNKNOWN,
-        city: record?.city?.replace(DISTRICT_SUFFIX_PATTERN, '') || UNKNOWN,
+        country: record?.country_code || UNKNOWN_LOCATION,
+        city: record?.city?.replace(DISTRICT_SUFFIX_PATTERN, '') || UNKNOWN_LOCATION,
       };
     },
   };

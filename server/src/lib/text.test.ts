@@ -9,7 +9,7 @@ test.each(testCases.text)('$name', ({ input, multiline, normalized, graphemeCoun
   expect(countGraphemes(normalized)).toBe(graphemeCount);
 });
 
-test('normalisation is idempotent', () => {
+test('normalization is idempotent', () => {
   const fragment = fc.oneof(
     fc.constantFrom(...testCases.text.flatMap(({ input }) => [...input])),
     fc.string({ unit: 'binary', maxLength: 1 }),

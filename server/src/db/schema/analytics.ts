@@ -18,7 +18,7 @@ export const events = pgTable('events', {
   linkId: uuid(),
   /** SHA-256 in hexadecimal. */
   visitorHash: text().notNull(),
-  /** `visitorHash` in 64 bits: an eighth of the size in the and far cheaper to sort. */
+  /** `visitorHash` in 64 bits: an eighth of the size in the index, and far cheaper to sort. */
   visitorKey: bigint({ mode: 'bigint' }).generatedAlwaysAs(sql`hashtextextended(visitor_hash, 0)`),
   /** ISO 3166-1 alpha-2, or 'Unknown'. */
   country: text().notNull(),

@@ -57,6 +57,13 @@ export const profiles = pgTable(
   (table) => [index().on(table.ownerId), index().on(table.logoImageId)],
 );
 
+/** Stays taken after its suspended profile is deleted or renamed, so it cannot be recreated. */
+export const suspendedHandles = pgTable(
+  'suspended_handles',
+  { handle: text().primaryKey(), accountId: createAccountReference() },
+  (table) => [index().on(table.accountId)],
+);
+
 export const createProfileReference = () =>
   uuid()
     .notNull()

@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { holdProfileLock } from '../../test/locks.ts';
 import { operations } from '../../test/openapi-operations.ts';
 import { createOwnedResources, sendExampleRequest } from '../../test/owned-resources.ts';
 import { startTestServer } from '../../test/test-server.ts';
@@ -28,6 +29,21 @@ describe('requesting deletion', () => {
 
     expect((await server.site.get(`/${owner.profile.handle}`)).status).toBe(404);
     expect((await server.site.get(`/${otherOwner.profile.handle}`)).status).toBe(200);
+  });
+
+  test('refuses a Publish that was authorized before it committed', async () => {
+    const owner = await server.createOwner({ displayName: 'Rye & Ember' });
+    await using lock = await holdProfileLock(server, owner.profile.id);
+    const deletion = requestDeletion(owner).then();
+    await lock.waitForBlockedQueries(1);
+    const publication = owner.api.patch(owner.profilePath).send({ status: 'live' }).then();
+    await lock.waitForBlockedQueries(2);
+
+    await lock.release();
+    await deletion;
+
+    expect((await publication).body.code).toBe('account_deletion_pending');
+    expect((await server.site.get(`/${owner.profile.handle}`)).status).toBe(404);
   });
 
   test('revokes every session', async () => {

@@ -7,20 +7,18 @@ import {
 } from '../../db/database.ts';
 import { accounts, profiles } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { addSeconds } from '../../lib/clock.ts';
+import { addSeconds, formatLongDate } from '../../lib/clock.ts';
 import { renderMail } from '../../lib/mail-layout.ts';
 import { revokeAllSessions } from '../auth/sessions.ts';
 import { deleteSignInRecords } from '../auth/sign-in-records.ts';
 import { getPurgeTime, PURGE_DELAY_SECONDS } from './service.ts';
-
-const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 function renderDeletionMail(email: string, purgeAt: Date, supportEmail: string) {
   return renderMail({
     to: email,
     subject: 'Your Awning account will be deleted',
     heading: 'Your account will be deleted on',
-    highlight: dateFormat.format(purgeAt),
+    highlight: formatLongDate(purgeAt),
     paragraphs: [
       "Your profiles are offline and you've been logged out on every device. On that date, we'll permanently delete your account and everything in it.",
       "Changed your mind, or didn't ask for this? Sign in to the Awning app before then and choose “Keep my account”. Your profiles will come back as drafts.",

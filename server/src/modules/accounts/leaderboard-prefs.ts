@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { leaderboardPrefs } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { LeaderboardPrefs } from './schemas.ts';
@@ -7,14 +8,19 @@ import type { LeaderboardPrefs } from './schemas.ts';
 const { showName, showAvatar, showBadges, showActivity } = leaderboardPrefs;
 const prefsColumns = { showName, showAvatar, showBadges, showActivity };
 
+const getPrefsQuery = definePreparedQuery((executor) =>
+  executor
+    .select(prefsColumns)
+    .from(leaderboardPrefs)
+    .where(eq(leaderboardPrefs.accountId, sql.placeholder('accountId')))
+    .prepare('select_leaderboard_prefs'),
+);
+
 export async function getLeaderboardPrefs(
   { database }: Dependencies,
   accountId: string,
 ): Promise<LeaderboardPrefs> {
-  const [prefs] = await database
-    .select(prefsColumns)
-    .from(leaderboardPrefs)
-    .where(eq(leaderboardPrefs.accountId, accountId));
+  const [prefs] = await getPrefsQuery(database).execute({ accountId });
   return prefs ?? { showName: false, showAvatar: false, showBadges: false, showActivity: false };
 }
 

@@ -1,6 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { accounts, events, images, items, locations, profiles } from '../../db/schema/index.ts';
+import {
+  accounts,
+  events,
+  images,
+  items,
+  locations,
+  profiles,
+  suspendedHandles,
+} from '../../db/schema/index.ts';
 import { SECONDS_PER_DAY } from '../../lib/clock.ts';
 import { createOwnedResources } from '../../test/owned-resources.ts';
 import { startTestServer } from '../../test/test-server.ts';
@@ -46,6 +54,7 @@ async function fillEveryTable(testServer) {
   await database.update(profiles).set({ logoImageId: logo.id });
   await database.update(items).set({ imageId: itemImage.id });
   await database.insert(locations).values({ profileId, city: 'Porto' });
+  await database.insert(suspendedHandles).values({ handle: 'suspended', accountId: account.id });
   const visitor = { visitorHash: 'hash', country: 'PT', city: 'Porto', device: 'mobile' };
   await database.insert(events).values({ ...visitor, profileId, kind: 'view', at: clock.now() });
   return account;

@@ -1,6 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { accounts, organisations } from '../../db/schema/index.ts';
+import { ProblemError } from '../../http/problem.ts';
 import { addSeconds, SECONDS_PER_DAY } from '../../lib/clock.ts';
 import { limits } from '../../limits.ts';
 import { matchesEmailDomain } from '../organisations/service.ts';
@@ -12,14 +14,17 @@ export function getPurgeTime(deletionRequestedAt: Date): Date {
   return addSeconds(deletionRequestedAt, PURGE_DELAY_SECONDS);
 }
 
+const getAccountQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ account: accounts, orgId: organisations.id })
+    .from(accounts)
+    .leftJoin(organisations, matchesEmailDomain)
+    .where(eq(accounts.id, sql.placeholder('accountId')))
+    .prepare('select_account'),
+);
+
 export async function getAccount(executor: QueryExecutor, accountId: string): Promise<Account> {
-  const { account, orgId } = getOnlyRow(
-    await executor
-      .select({ account: accounts, orgId: organisations.id })
-      .from(accounts)
-      .leftJoin(organisations, matchesEmailDomain)
-      .where(eq(accounts.id, accountId)),
-  );
+  const { account, orgId } = getOnlyRow(await getAccountQuery(executor).execute({ accountId }));
   return {
     id: account.id,
     email: account.email,
@@ -28,6 +33,13 @@ export async function getAccount(executor: QueryExecutor, accountId: string): Pr
     deletionRequestedAt: account.deletionRequestedAt?.toISOString() ?? null,
     purgeAt: account.deletionRequestedAt && getPurgeTime(account.deletionRequestedAt).toISOString(),
   };
+}
+
+export function createDeletionPendingError(accountId: string): ProblemError {
+  return new ProblemError(
+    'account_deletion_pending',
+    `Account id=${accountId} is scheduled for deletion`,
+  );
 }
 
 /** Returns the id of the account with `email`, which is created if it does not exist. */
@@ -40,7 +52,7 @@ export async function upsertAccount(executor: QueryExecutor, email: string, now:
   return getOnlyRow(rows).id;
 }
 
-/** Serialises the transactions of one account, so that a count stays valid until commit. */
+/** Serializes the transactions of one account, so that a count stays valid until commit. */
 export async function lockAccount(transaction: QueryExecutor, accountId: string): Promise<void> {
   await transaction
     .select({ id: accounts.id })

@@ -1,11 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, runTransaction, type Database } from '../../db/database.ts';
 import type { eventKind } from '../../db/schema/index.ts';
+import { UNKNOWN_LOCATION } from '../../lib/geo-locator.ts';
 import type { Period } from './period.ts';
 import type { DeviceCount, LinkClickCount } from './schemas.ts';
 
-/** The value of `events.country` and `events.city` when the IP address has no known location. */
-export const UNKNOWN_LOCATION = 'Unknown';
 export const TOP_LIST_LENGTH = 5;
 
 const TRANSACTION_SETTINGS = sql`

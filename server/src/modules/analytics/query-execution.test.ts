@@ -1,11 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { holdLock } from '../../test/locks.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { buildCountQuery } from './count-events.ts';
 import { buildPeriod } from './period.ts';
 
 const server = await startTestServer();
 
+const QUERY_CANCELED_SQLSTATE = '57014';
 const FIREFOX = 'Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0';
 
 test('the covering index has every column that the query reads', async () => {
@@ -47,4 +49,15 @@ test('blocked analytics requests do not hold up a public page', async () => {
 
   expect(pageResponse.status).toBe(200);
   expect(reportingPool.waitingCount).toBe(requestCount);
+});
+
+test('a query that reaches the statement timeout answers 503', async () => {
+  const { api, profilePath } = await server.createOwner();
+  await using lock = await holdLock(server, 'lock table events');
+
+  const response = await api.get(`${profilePath}/analytics`);
+  await lock.release();
+
+  expect(response).toMatchObject({ status: 503, body: { code: 'service_unavailable' } });
+  expect(server.logLines.join()).toContain(QUERY_CANCELED_SQLSTATE);
 });

@@ -1,7 +1,8 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { UNKNOWN_LOCATION } from '../../lib/geo-locator.ts';
 import { getCountryName } from '../countries/service.ts';
 import { getOwnedProfile, type OwnedProfileKey } from '../profiles/ownership.ts';
-import { countEvents, TOP_LIST_LENGTH, UNKNOWN_LOCATION } from './count-events.ts';
+import { countEvents, TOP_LIST_LENGTH } from './count-events.ts';
 import { buildPeriod } from './period.ts';
 import type { Analytics, AnalyticsQuery } from './schemas.ts';
 

@@ -1,4 +1,4 @@
-import { addSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../lib/clock.ts';
+import { addSeconds, formatUtcDate, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../lib/clock.ts';
 
 // Time zones are resolved here and never in SQL: PostgreSQL inverts the sign of "+05:45", may lack
 // legacy names such as "Asia/Calcutta", and picks the later midnight where there are two.
@@ -7,8 +7,6 @@ import { addSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../lib/clock.t
 export type LocalDate = string;
 
 const UTC_OFFSET_PATTERN = /GMT([+-])(\d\d):(\d\d)/;
-
-const formatUtcDate = (instant: Date): LocalDate => instant.toISOString().slice(0, 10);
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return formatUtcDate(addSeconds(new Date(date), dayCount * SECONDS_PER_DAY));

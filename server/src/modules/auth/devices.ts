@@ -6,7 +6,7 @@ import { ProblemError } from '../../http/problem.ts';
 import { generateToken, hashSecret } from '../../lib/secrets.ts';
 import { getAccount } from '../accounts/service.ts';
 import type { DeviceSignIn, SignInResult } from './schemas.ts';
-import { isSessionActive } from './sessions.ts';
+import { getIdleCutoff, isSessionActive } from './sessions.ts';
 
 /** Locks the device of `deviceToken`, or throws `unauthenticated` if it has no active session. */
 async function lockActiveDevice(executor: QueryExecutor, deviceToken: string, now: Date) {
@@ -20,7 +20,7 @@ async function lockActiveDevice(executor: QueryExecutor, deviceToken: string, no
     .from(devices)
     .innerJoin(accounts, eq(accounts.id, devices.accountId))
     .innerJoin(sessions, eq(sessions.deviceId, devices.id))
-    .where(and(eq(devices.tokenHash, hashSecret(deviceToken)), isSessionActive(now)))
+    .where(and(eq(devices.tokenHash, hashSecret(deviceToken)), isSessionActive(getIdleCutoff(now))))
     .orderBy(desc(sessions.lastActiveAt))
     .limit(1)
     .for('no key update', { of: devices });

@@ -1,5 +1,6 @@
-import { and, eq, gt, not, notExists } from 'drizzle-orm';
+import { and, eq, gt, not, notExists, sql, type Placeholder } from 'drizzle-orm';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { accounts, devices, sessions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addSeconds, SECONDS_PER_DAY } from '../../lib/clock.ts';
@@ -26,10 +27,29 @@ interface NewSession {
 // Bounds the writes to `lastActiveAt`, so that most requests only read.
 const ACTIVITY_RESOLUTION_SECONDS = 60;
 
-/** The SQL condition for a session that was used within `limits.sessionIdleDays` of `now`. */
-export function isSessionActive(now: Date) {
-  return gt(sessions.lastActiveAt, addSeconds(now, -limits.sessionIdleDays * SECONDS_PER_DAY));
+/** A session whose `lastActiveAt` is not after the returned time has expired at `now`. */
+export function getIdleCutoff(now: Date): Date {
+  return addSeconds(now, -limits.sessionIdleDays * SECONDS_PER_DAY);
 }
+
+/** The SQL condition for a session that was used after `idleCutoff`. */
+export function isSessionActive(idleCutoff: Date | Placeholder) {
+  return gt(sessions.lastActiveAt, idleCutoff);
+}
+
+const getSessionQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ session: sessions, deletionRequestedAt: accounts.deletionRequestedAt })
+    .from(sessions)
+    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        isSessionActive(sql.placeholder('idleCutoff')),
+      ),
+    )
+    .prepare('select_session'),
+);
 
 export async function signInOnNewDevice(
   transaction: QueryExecutor,
@@ -60,11 +80,10 @@ export async function authenticateToken(
   token: string,
 ): Promise<Session | undefined> {
   const now = clock.now();
-  const [row] = await database
-    .select({ session: sessions, deletionRequestedAt: accounts.deletionRequestedAt })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .where(and(eq(sessions.tokenHash, hashSecret(token)), isSessionActive(now)));
+  const [row] = await getSessionQuery(database).execute({
+    tokenHash: hashSecret(token),
+    idleCutoff: getIdleCutoff(now),
+  });
   if (!row) return undefined;
 
   const { id, accountId, deviceId, deviceName, lastActiveAt } = row.session;
@@ -92,7 +111,7 @@ export async function logOut(executor: QueryExecutor, session: Session, scope: '
 
 /** Deletes idle sessions, then the devices that have no session. */
 export async function deleteExpiredSessions({ database, clock }: Dependencies): Promise<void> {
-  await database.delete(sessions).where(not(isSessionActive(clock.now())));
+  await database.delete(sessions).where(not(isSessionActive(getIdleCutoff(clock.now()))));
   const deviceSessions = database.select().from(sessions).where(eq(sessions.deviceId, devices.id));
   await database.delete(devices).where(notExists(deviceSessions));
 }

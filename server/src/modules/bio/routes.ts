@@ -35,7 +35,7 @@ export const bioRoutes = [
       params: idParamsSchema,
       response: { status: 200, schema: z.array(bioRevisionSchema) },
     },
-    (context, { session, params }) =>
-      listBioRevisions(context, { accountId: session.accountId, profileId: params.id }),
+    ({ database }, { session, params }) =>
+      listBioRevisions(database, { accountId: session.accountId, profileId: params.id }),
   ),
 ];

@@ -1,11 +1,13 @@
 import { and, desc, eq, lte } from 'drizzle-orm';
 import { getOnlyRow, runTransaction, type QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { bioRevisions, profiles } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError, ProblemError } from '../../http/problem.ts';
 import { limits } from '../../limits.ts';
 import {
-  getOwnedProfile,
+  belongsToOwnedProfile,
+  listOwnedRows,
   lockOwnedProfile,
   type OwnedProfileKey,
   type ProfileRow,
@@ -14,12 +16,20 @@ import type { Profile } from '../profiles/schemas.ts';
 import { serializeProfile } from '../profiles/serialize.ts';
 import type { BioRevision, BioSave } from './schemas.ts';
 
-async function selectRevisions(executor: QueryExecutor, profileId: string): Promise<BioRevision[]> {
-  const rows = await executor
+const getRevisionsQuery = definePreparedQuery((executor) =>
+  executor
     .select()
     .from(bioRevisions)
-    .where(eq(bioRevisions.profileId, profileId))
-    .orderBy(desc(bioRevisions.bioVersion));
+    .where(belongsToOwnedProfile(bioRevisions.profileId))
+    .orderBy(desc(bioRevisions.bioVersion))
+    .prepare('select_bio_revisions'),
+);
+
+export async function listBioRevisions(
+  executor: QueryExecutor,
+  key: OwnedProfileKey,
+): Promise<BioRevision[]> {
+  const rows = await listOwnedRows(executor, getRevisionsQuery, key);
   return rows.map(({ bio, bioVersion, deviceName, savedAt }) => ({
     bio,
     bioVersion,
@@ -51,8 +61,8 @@ async function appendRevision(
 }
 
 /** A save on another base version is a conflict, unless it repeats the save that followed it. */
-async function assertRepeatedSave(executor: QueryExecutor, profileId: string, save: BioSave) {
-  const revisions = await selectRevisions(executor, profileId);
+async function assertRepeatedSave(executor: QueryExecutor, key: OwnedProfileKey, save: BioSave) {
+  const revisions = await listBioRevisions(executor, key);
   const [currentRevision] = revisions;
   if (!currentRevision) {
     throw createFieldError({ field: 'baseVersion', code: 'invalid' }, 'Expected 0 for a new bio');
@@ -75,7 +85,7 @@ export async function saveBio(
     const profile = await lockOwnedProfile(transaction, key);
     if (save.bio === profile.bio) return profile;
     if (save.baseVersion !== profile.bioVersion) {
-      await assertRepeatedSave(transaction, profile.id, save);
+      await assertRepeatedSave(transaction, key, save);
       return profile;
     }
     return appendRevision(transaction, {
@@ -87,9 +97,4 @@ export async function saveBio(
     });
   });
   return serializeProfile(config, row);
-}
-
-export async function listBioRevisions({ database }: Dependencies, key: OwnedProfileKey) {
-  const profile = await getOwnedProfile(database, key);
-  return selectRevisions(database, profile.id);
 }

@@ -28,12 +28,13 @@ const knownCurrencies: Currency[] = [...currencyCodes.data, ...ADDED_CURRENCIES]
     exponent: digits,
   }));
 const currenciesByCode = new Map(knownCurrencies.map((currency) => [currency.code, currency]));
+const circulatingCurrencies = [...currenciesByCode.values()]
+  .filter(({ code }) => !WITHDRAWN_CODES.includes(code))
+  .sort((first, second) => first.code.localeCompare(second.code, 'en'));
 
 /** The currencies in circulation, by code. */
 export function listCurrencies(): Currency[] {
-  return [...currenciesByCode.values()]
-    .filter(({ code }) => !WITHDRAWN_CODES.includes(code))
-    .sort((first, second) => first.code.localeCompare(second.code, 'en'));
+  return circulatingCurrencies;
 }
 
 export function isCirculatingCurrency(code: string): boolean {

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Config } from '../../config.ts';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { items } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { limits } from '../../limits.ts';
@@ -8,7 +9,6 @@ import { convertImage } from '../media/convert-image.ts';
 import { deleteImage, replaceImage } from '../media/images.ts';
 import { buildImageUrl } from '../media/urls.ts';
 import {
-  buildListCondition,
   createEntry,
   getOwnedEntryProfileId,
   reorderEntries,
@@ -16,15 +16,39 @@ import {
   type OwnedEntryKey,
   type ProfileList,
 } from '../profile-lists/service.ts';
-import { getOwnedProfile, type OwnedProfileKey } from '../profiles/ownership.ts';
+import {
+  belongsToOwnedProfile,
+  listOwnedRows,
+  type OwnedProfileKey,
+} from '../profiles/ownership.ts';
 import type { Item, ItemCreation, ItemUpdate } from './schemas.ts';
 
 type ItemRow = typeof items.$inferSelect;
 
 const itemList: ProfileList = { resourceName: 'item', table: items, limit: limits.itemsPerProfile };
 
-function serializeItem(config: Config, { imageId, ...columns }: ItemRow): Item {
-  return { ...columns, imageUrl: buildImageUrl(config, imageId) };
+const getItemsQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(items)
+    .where(belongsToOwnedProfile(items.profileId))
+    .orderBy(items.position)
+    .prepare('select_items'),
+);
+
+function serializeItem(config: Config, row: ItemRow): Item {
+  return {
+    id: row.id,
+    profileId: row.profileId,
+    kind: row.kind,
+    name: row.name,
+    description: row.description,
+    priceMinor: row.priceMinor,
+    currency: row.currency,
+    imageUrl: buildImageUrl(config, row.imageId),
+    visible: row.visible,
+    position: row.position,
+  };
 }
 
 async function updateItemRow(transaction: QueryExecutor, id: string, update: Partial<ItemRow>) {
@@ -42,12 +66,7 @@ export async function listItems(
   { database, config }: Dependencies,
   key: OwnedProfileKey,
 ): Promise<Item[]> {
-  const profile = await getOwnedProfile(database, key);
-  const rows = await database
-    .select()
-    .from(items)
-    .where(buildListCondition(itemList, profile.id))
-    .orderBy(items.position);
+  const rows = await listOwnedRows(database, getItemsQuery, key);
   return rows.map((row) => serializeItem(config, row));
 }
 

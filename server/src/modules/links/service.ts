@@ -1,11 +1,11 @@
-import { desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { links } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError } from '../../http/problem.ts';
 import { limits } from '../../limits.ts';
 import {
-  buildListCondition,
   createEntry,
   getNextPosition,
   reorderEntries,
@@ -13,7 +13,11 @@ import {
   type OwnedEntryKey,
   type ProfileList,
 } from '../profile-lists/service.ts';
-import { getOwnedProfile, type OwnedProfileKey } from '../profiles/ownership.ts';
+import {
+  belongsToOwnedProfile,
+  listOwnedRows,
+  type OwnedProfileKey,
+} from '../profiles/ownership.ts';
 import type { Link, LinkCreation, LinkUpdate } from './schemas.ts';
 import type { LinkSchedule } from './status.ts';
 
@@ -23,6 +27,18 @@ const linkList: ProfileList = {
   limit: limits.linksPerProfile,
   filter: isNull(links.deletedAt),
 };
+
+/** The ORDER BY of the app and of the public page. */
+export const linkOrder = [desc(links.starred), links.position];
+
+const getLinksQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(links)
+    .where(and(belongsToOwnedProfile(links.profileId), linkList.filter))
+    .orderBy(...linkOrder)
+    .prepare('select_links'),
+);
 
 function serializeLink(row: typeof links.$inferSelect): Link {
   return {
@@ -56,12 +72,7 @@ async function updateLinkRow(transaction: QueryExecutor, id: string, update: Lin
 }
 
 export async function listLinks({ database }: Dependencies, key: OwnedProfileKey): Promise<Link[]> {
-  const profile = await getOwnedProfile(database, key);
-  const rows = await database
-    .select()
-    .from(links)
-    .where(buildListCondition(linkList, profile.id))
-    .orderBy(desc(links.starred), links.position);
+  const rows = await listOwnedRows(database, getLinksQuery, key);
   return rows.map(serializeLink);
 }
 

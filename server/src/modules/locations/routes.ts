@@ -14,8 +14,8 @@ export const locationRoutes = [
       params: idParamsSchema,
       response: { status: 200, schema: locationSchema },
     },
-    (context, { session, params }) =>
-      getLocation(context, { accountId: session.accountId, profileId: params.id }),
+    ({ database }, { session, params }) =>
+      getLocation(database, { accountId: session.accountId, profileId: params.id }),
   ),
   defineRoute(
     {

@@ -1,9 +1,14 @@
-import { eq } from 'drizzle-orm';
 import { runTransaction, type QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { locations } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError } from '../../http/problem.ts';
-import { getOwnedProfile, lockOwnedProfile, type OwnedProfileKey } from '../profiles/ownership.ts';
+import {
+  belongsToOwnedProfile,
+  listOwnedRows,
+  lockOwnedProfile,
+  type OwnedProfileKey,
+} from '../profiles/ownership.ts';
 import type { Location, LocationUpdate } from './schemas.ts';
 
 const EMPTY_LOCATION = {
@@ -15,10 +20,21 @@ const EMPTY_LOCATION = {
   showPublic: false,
 };
 
+const getLocationQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(locations)
+    .where(belongsToOwnedProfile(locations.profileId))
+    .prepare('select_location'),
+);
+
 /** A profile has no row until its first update. */
-async function readLocation(executor: QueryExecutor, profileId: string): Promise<Location> {
-  const [row] = await executor.select().from(locations).where(eq(locations.profileId, profileId));
-  return row ?? { profileId, ...EMPTY_LOCATION };
+export async function getLocation(
+  executor: QueryExecutor,
+  key: OwnedProfileKey,
+): Promise<Location> {
+  const [row] = await listOwnedRows(executor, getLocationQuery, key);
+  return row ?? { profileId: key.profileId, ...EMPTY_LOCATION };
 }
 
 function assertCompleteCoordinates({ lat, lng }: Location): void {
@@ -29,19 +45,14 @@ function assertCompleteCoordinates({ lat, lng }: Location): void {
   );
 }
 
-export async function getLocation({ database }: Dependencies, key: OwnedProfileKey) {
-  const profile = await getOwnedProfile(database, key);
-  return readLocation(database, profile.id);
-}
-
 export function updateLocation(
   { database }: Dependencies,
   key: OwnedProfileKey,
   update: LocationUpdate,
 ): Promise<Location> {
   return runTransaction(database, async (transaction) => {
-    const profile = await lockOwnedProfile(transaction, key);
-    const location = { ...(await readLocation(transaction, profile.id)), ...update };
+    await lockOwnedProfile(transaction, key);
+    const location = { ...(await getLocation(transaction, key)), ...update };
     assertCompleteCoordinates(location);
     await transaction
       .insert(locations)

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { images } from '../../db/schema/index.ts';
 
 interface ImageReplacement {
@@ -7,6 +8,19 @@ interface ImageReplacement {
   previousImageId: string | null;
   /** The result of `convertImage`, or null for no image. */
   content: Buffer | null;
+}
+
+const getImageQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ content: images.content })
+    .from(images)
+    .where(eq(images.id, sql.placeholder('imageId')))
+    .prepare('select_image'),
+);
+
+export async function findImageContent(executor: QueryExecutor, imageId: string) {
+  const [image] = await getImageQuery(executor).execute({ imageId });
+  return image?.content;
 }
 
 export async function deleteImage(transaction: QueryExecutor, imageId: string | null) {

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { Router } from 'express';
-import { images } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema } from '../../http/field-schemas.ts';
+import { findImageContent } from './images.ts';
 
 /** Serves images of drafts too, since the app shows them without a token; ids are unguessable. */
 export function createMediaRouter({ database }: Dependencies): Router {
@@ -10,12 +9,12 @@ export function createMediaRouter({ database }: Dependencies): Router {
   router.get('/media/:id', async (request, response, next) => {
     const params = idParamsSchema.safeParse(request.params);
     if (!params.success) return next();
-    const [image] = await database.select().from(images).where(eq(images.id, params.data.id));
-    if (!image) return next();
+    const content = await findImageContent(database, params.data.id);
+    if (!content) return next();
     response
       .set('Cache-Control', 'public, max-age=31536000, immutable')
       .type('image/webp')
-      .send(image.content);
+      .send(content);
   });
   return router;
 }

@@ -1,22 +1,35 @@
 import { eq } from 'drizzle-orm';
 import { getOnlyRow, type QueryExecutor } from '../../db/database.ts';
 import { isConstraintViolation } from '../../db/errors.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { pages } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { limits } from '../../limits.ts';
 import {
-  buildListCondition,
   createEntry,
   reorderEntries,
   writeOwnedEntry,
   type OwnedEntryKey,
   type ProfileList,
 } from '../profile-lists/service.ts';
-import { getOwnedProfile, type OwnedProfileKey } from '../profiles/ownership.ts';
+import {
+  belongsToOwnedProfile,
+  listOwnedRows,
+  type OwnedProfileKey,
+} from '../profiles/ownership.ts';
 import type { Page, PageCreation, PageUpdate } from './schemas.ts';
 
 const pageList: ProfileList = { resourceName: 'page', table: pages, limit: limits.pagesPerProfile };
+
+const getPagesQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(pages)
+    .where(belongsToOwnedProfile(pages.profileId))
+    .orderBy(pages.position)
+    .prepare('select_pages'),
+);
 
 function convertSlugConflict(error: unknown, slug: string | undefined): unknown {
   return isConstraintViolation(error, 'pages_profile_id_slug_unique')
@@ -35,13 +48,8 @@ async function updatePageRow(transaction: QueryExecutor, id: string, update: Pag
   );
 }
 
-export async function listPages({ database }: Dependencies, key: OwnedProfileKey): Promise<Page[]> {
-  const profile = await getOwnedProfile(database, key);
-  return database
-    .select()
-    .from(pages)
-    .where(buildListCondition(pageList, profile.id))
-    .orderBy(pages.position);
+export function listPages({ database }: Dependencies, key: OwnedProfileKey): Promise<Page[]> {
+  return listOwnedRows(database, getPagesQuery, key);
 }
 
 export async function createPage(

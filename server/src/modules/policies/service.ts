@@ -1,39 +1,50 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import MarkdownIt from 'markdown-it';
+import type { Config } from '../../config.ts';
 import type { QueryExecutor } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { policies } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { policyIds, type Policy } from './schemas.ts';
 
 const markdown = new MarkdownIt({ html: false, linkify: true });
+const htmlByMarkdown = new LRUCache<string, string>({
+  max: policyIds.length,
+  memoMethod: (body) => markdown.render(body),
+});
 
-export async function findLatestPolicyRow(executor: QueryExecutor, id: string) {
-  const [row] = await executor
-    .select()
+const getLatestPoliciesQuery = definePreparedQuery((executor) =>
+  executor
+    .selectDistinctOn([policies.id])
     .from(policies)
-    .where(eq(policies.id, id))
-    .orderBy(desc(policies.publishedAt))
-    .limit(1);
-  return row;
-}
+    .orderBy(policies.id, desc(policies.publishedAt))
+    .prepare('select_latest_policies'),
+);
 
-export async function findLatestPolicy(
-  { database, config }: Dependencies,
-  id: string,
-): Promise<Policy | undefined> {
-  if (!policyIds.some((policyId) => policyId === id)) return undefined;
-  const row = await findLatestPolicyRow(database, id);
-  if (!row) return undefined;
+function serializePolicy(config: Config, row: typeof policies.$inferSelect): Policy {
   const body = row.body.replaceAll('{{supportEmail}}', config.SUPPORT_EMAIL);
   return {
     ...row,
     body,
-    bodyHtml: markdown.render(body),
+    bodyHtml: htmlByMarkdown.memo(body),
     publishedAt: row.publishedAt.toISOString(),
   };
 }
 
-export async function listPolicies(dependencies: Dependencies): Promise<Policy[]> {
-  const results = await Promise.all(policyIds.map((id) => findLatestPolicy(dependencies, id)));
-  return results.filter((policy) => policy !== undefined);
+export async function findLatestPolicyRow(executor: QueryExecutor, id: string) {
+  const rows = await getLatestPoliciesQuery(executor).execute();
+  return rows.find((row) => row.id === id);
+}
+
+export async function findLatestPolicy({ database, config }: Dependencies, id: string) {
+  const row = await findLatestPolicyRow(database, id);
+  return row && serializePolicy(config, row);
+}
+
+export async function listPolicies({ database, config }: Dependencies): Promise<Policy[]> {
+  const rows = await getLatestPoliciesQuery(database).execute();
+  return policyIds
+    .flatMap((id) => rows.filter((row) => row.id === id))
+    .map((row) => serializePolicy(config, row));
 }

@@ -31,7 +31,7 @@ interface EntryCreation<Row> {
   updateRow(transaction: QueryExecutor, id: string): Promise<Row>;
 }
 
-export function buildListCondition(list: ProfileList, profileId: string): SQL | undefined {
+function buildListCondition(list: ProfileList, profileId: string): SQL | undefined {
   return and(eq(list.table.profileId, profileId), list.filter);
 }
 

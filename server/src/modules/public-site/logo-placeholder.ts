@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import type { Database } from '../../db/database.ts';
-import { images } from '../../db/schema/index.ts';
+import { findImageContent } from '../media/images.ts';
 
 /** The logo's width in CSS pixels. */
 const PLACEHOLDER_SIZE_PIXELS = 96;
@@ -15,10 +14,9 @@ export async function loadLogoPlaceholder(
   database: Database,
   imageId: string | null,
 ): Promise<string | null> {
-  if (!imageId) return null;
-  const [image] = await database.select().from(images).where(eq(images.id, imageId));
-  if (!image) return null;
-  const logo = sharp(image.content);
+  const content = imageId && (await findImageContent(database, imageId));
+  if (!content) return null;
+  const logo = sharp(content);
   if ((await logo.metadata()).hasAlpha) return null;
   const placeholder = await logo
     .resize(PLACEHOLDER_SIZE_PIXELS)

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/define-route.ts';
 import { idParamsSchema } from '../../http/field-schemas.ts';
+import { createNotFoundError } from '../../http/problem.ts';
 import { getOwnedProfile } from '../profiles/ownership.ts';
-import { loadProfileContent } from './profile-content.ts';
-import { renderProfilePage } from './render-profile-pages.ts';
+import { loadProfilePage } from './load-page.ts';
+import { sendDocument } from './send-document.ts';
 
 export const previewRoutes = [
   defineRoute(
@@ -16,11 +17,15 @@ export const previewRoutes = [
       params: idParamsSchema,
       response: { status: 200, contentType: 'text/html', schema: z.string() },
     },
-    async ({ database, config, clock }, { session, params }) => {
+    async (context, { session, params, response }) => {
       const key = { accountId: session.accountId, profileId: params.id };
-      const profile = await getOwnedProfile(database, key);
-      const content = await loadProfileContent(database, profile, clock.now());
-      return renderProfilePage(config, profile, content, { isPreview: true }).html;
+      const profile = await getOwnedProfile(context.database, key);
+      const document = await context.documentCache.getDocument(
+        `preview/${profile.contentVersion}`,
+        () => loadProfilePage(context, profile, { isPreview: true }),
+      );
+      if (!document) throw createNotFoundError('profile', profile.id);
+      sendDocument(response, document, 'no-store');
     },
   ),
 ];

@@ -51,3 +51,20 @@ test('records no event', async () => {
 
   expect(await listEvents(server, owner.profile.id)).toEqual([]);
 });
+
+test('a cached preview is replaced after an edit', async () => {
+  const { api, profilePath } = await server.createOwner();
+  await api.get(`${profilePath}/preview`).expect(200);
+
+  await api.patch(profilePath).send({ tagline: 'Open on Sundays' });
+
+  expect((await api.get(`${profilePath}/preview`)).text).toContain('Open on Sundays');
+});
+
+test('a client may not store the preview', async () => {
+  const { api, profilePath } = await server.createOwner();
+
+  const response = await api.get(`${profilePath}/preview`);
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});

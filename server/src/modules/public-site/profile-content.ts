@@ -1,6 +1,7 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { items, links, locations, pages } from '../../db/schema/index.ts';
+import { linkOrder } from '../links/service.ts';
 import { getLinkStatus, type LinkSchedule } from '../links/status.ts';
 import type { ProfileRow } from '../profiles/ownership.ts';
 import { loadLogoPlaceholder } from './logo-placeholder.ts';
@@ -23,7 +24,7 @@ export async function loadProfileContent(database: Database, profile: ProfileRow
       .select()
       .from(links)
       .where(and(eq(links.profileId, profileId), isNull(links.deletedAt)))
-      .orderBy(desc(links.starred), links.position),
+      .orderBy(...linkOrder),
     database
       .select()
       .from(items)

@@ -1,10 +1,10 @@
 import type { Config } from '../../config.ts';
+import { formatLongDate } from '../../lib/clock.ts';
 import { accentColors } from '../appearance/accents.ts';
 import type { Policy } from '../policies/schemas.ts';
 import { renderDocument, type Appearance, type HtmlDocument } from './render-document.ts';
 
 const appearance: Appearance = { theme: 'light', accent: accentColors.cobalt, buttonShape: 'pill' };
-const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 export function renderHomePage(config: Config): HtmlDocument {
   const description = 'Your bio, links, products and services on one page, run from your phone.';
@@ -32,7 +32,7 @@ export function renderPolicyPage(config: Config, policy: Policy): HtmlDocument {
       canonicalUrl: `${config.PUBLIC_BASE_URL}/policies/${policy.id}`,
       description: `Awning’s ${policy.title}, version ${policy.version}.`,
     },
-    content: { ...policy, publishedDate: dateFormat.format(new Date(policy.publishedAt)) },
+    content: { ...policy, publishedDate: formatLongDate(new Date(policy.publishedAt)) },
   });
 }
 

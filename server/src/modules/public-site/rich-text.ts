@@ -28,7 +28,7 @@ function splitLineIntoSegments(line: string): TextSegment[] {
   });
 }
 
-/** Splits normalised text into lines of plain and linked segments. A blank line has no segments. */
+/** Splits normalized text into lines of plain and linked segments. A blank line has no segments. */
 export function parseRichText(text: string): TextSegment[][] {
   return text.split('\n').map(splitLineIntoSegments);
 }

@@ -6,8 +6,9 @@ import { getLinkStatus } from '../links/status.ts';
 import { findLatestPolicy } from '../policies/service.ts';
 import { findHandleViolation } from '../profiles/handles.ts';
 import { createTracker } from '../tracking/tracker.ts';
+import type { DocumentCache } from './document-cache.ts';
+import { loadLivePage } from './load-page.ts';
 import { createLinkLoader, createProfileVersionLoader } from './loaders.ts';
-import { createPageCache } from './page-cache.ts';
 import { renderHomePage, renderPolicyPage } from './render-site-pages.ts';
 import { encodeDocument, sendDocument } from './send-document.ts';
 
@@ -17,11 +18,13 @@ const slugPattern = new RegExp(patterns.slug);
 const linkIdSchema = z.guid().toLowerCase();
 
 /** A route that finds nothing calls `next`, which leads to the 404 page of `createErrorPages`. */
-export function createPublicSiteRouter(dependencies: Dependencies): Router {
+export function createPublicSiteRouter(
+  dependencies: Dependencies,
+  documentCache: DocumentCache,
+): Router {
   const { database, config, clock } = dependencies;
   const profileVersionLoader = createProfileVersionLoader(database);
   const linkLoader = createLinkLoader(database);
-  const pageCache = createPageCache(dependencies);
   const tracker = createTracker(dependencies);
   const homePage = encodeDocument(renderHomePage(config));
   const router = Router();
@@ -40,7 +43,9 @@ export function createPublicSiteRouter(dependencies: Dependencies): Router {
     const profile = await profileVersionLoader.load(handle);
     if (!profile) return next();
     const { id: profileId, contentVersion } = profile;
-    const document = await pageCache.getDocument({ profileId, contentVersion, slug });
+    const document = await documentCache.getDocument(`page/${contentVersion}/${slug ?? ''}`, () =>
+      loadLivePage(dependencies, profileId, slug),
+    );
     if (!document) return next();
     await tracker.recordEvent(request, { profileId, kind: 'view', linkId: null });
     sendDocument(response, document);
@@ -58,7 +63,12 @@ export function createPublicSiteRouter(dependencies: Dependencies): Router {
   router.get('/policies/:id', async (request, response, next) => {
     const policy = await findLatestPolicy(dependencies, request.params.id.toLowerCase());
     if (!policy) return next();
-    sendDocument(response, encodeDocument(renderPolicyPage(config, policy)));
+    const document = await documentCache.getDocument(
+      `policy/${policy.id}/${policy.version}`,
+      async () => ({ document: renderPolicyPage(config, policy) }),
+    );
+    if (!document) return next();
+    sendDocument(response, document);
   });
 
   router.get('/robots.txt', (_request, response) => response.type('text').send(ROBOTS_TXT));

@@ -34,13 +34,17 @@ function selectEncoding(request: Request): keyof EncodedDocument['bodies'] {
 }
 
 /** `no-cache` makes every visit reach the server; Express answers 304 when the ETag matches. */
-export function sendDocument(response: Response, document: EncodedDocument): void {
+export function sendDocument(
+  response: Response,
+  document: EncodedDocument,
+  cacheControl: 'no-cache' | 'no-store' = 'no-cache',
+): void {
   const encoding = selectEncoding(response.req);
   if (encoding !== 'identity') response.setHeader('Content-Encoding', encoding);
   response
     .setHeader('Content-Type', 'text/html; charset=utf-8')
     .setHeader('Content-Security-Policy', document.contentSecurityPolicy)
-    .setHeader('Cache-Control', 'no-cache')
+    .setHeader('Cache-Control', cacheControl)
     .setHeader('Vary', 'Accept-Encoding')
     .setHeader('ETag', document.etag)
     .send(document.bodies[encoding]);

@@ -1,21 +1,40 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { sessions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/problem.ts';
 import { revokeDeviceToken } from '../auth/devices.ts';
-import { isSessionActive, type Session } from '../auth/sessions.ts';
+import { getIdleCutoff, isSessionActive, type Session } from '../auth/sessions.ts';
 import type { SessionSummary } from './schemas.ts';
+
+const getSessionsQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.accountId, sql.placeholder('accountId')),
+        isSessionActive(sql.placeholder('idleCutoff')),
+      ),
+    )
+    .orderBy(
+      desc(eq(sessions.id, sql.placeholder('currentSessionId'))),
+      desc(sessions.lastActiveAt),
+      sessions.id,
+    )
+    .prepare('select_sessions'),
+);
 
 export async function listSessions(
   { database, clock }: Dependencies,
   currentSession: Session,
 ): Promise<SessionSummary[]> {
-  const rows = await database
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.accountId, currentSession.accountId), isSessionActive(clock.now())))
-    .orderBy(desc(eq(sessions.id, currentSession.id)), desc(sessions.lastActiveAt), sessions.id);
+  const rows = await getSessionsQuery(database).execute({
+    accountId: currentSession.accountId,
+    currentSessionId: currentSession.id,
+    idleCutoff: getIdleCutoff(clock.now()),
+  });
   return rows.map(({ id, deviceName, appId, lastActiveAt }) => ({
     id,
     deviceName,

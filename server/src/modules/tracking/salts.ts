@@ -1,7 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { getOnlyRow, type Database } from '../../db/database.ts';
 import { visitorSalts } from '../../db/schema/index.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { formatUtcDate } from '../../lib/clock.ts';
 import { generateToken } from '../../lib/secrets.ts';
 
 /** The first process to insert a salt for `day` wins; the no-op update returns it to the others. */
@@ -22,6 +24,10 @@ export function createSaltStore(database: Database) {
     ignoreFetchAbort: true,
   });
   return {
-    getSalt: (now: Date) => cache.forceFetch(now.toISOString().slice(0, 'YYYY-MM-DD'.length)),
+    getSalt: (now: Date) => cache.forceFetch(formatUtcDate(now)),
   };
+}
+
+export async function deleteExpiredSalts({ database, clock }: Dependencies): Promise<void> {
+  await database.delete(visitorSalts).where(lt(visitorSalts.day, formatUtcDate(clock.now())));
 }

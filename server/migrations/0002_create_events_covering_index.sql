@@ -9,3 +9,7 @@ ALTER TABLE "events" SET (
   autovacuum_vacuum_insert_scale_factor = 0,
   autovacuum_vacuum_insert_threshold = 10000
 );
+--> statement-breakpoint
+-- The planner otherwise assumes that every city occurs in every country. It then expects far too
+-- many groups, and does not aggregate the events of a large profile in parallel.
+CREATE STATISTICS "events_segment_statistics" (ndistinct) ON "country", "city", "device" FROM "events";
