@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+import decodeQrCode from 'jsqr';
+import { PNG } from 'pngjs';
 import { createOwner } from '../support/accounts';
 import { expect, getButton, goOffline, openApp, test, waitForCachedText } from '../support/app';
 import { createOwnerWithContent } from '../support/publicPage';
@@ -30,6 +33,20 @@ test('publishing from the share sheet makes the address work', async ({ page, re
 
   await expect(page.getByRole('img', { name: /^QR code/ })).toBeVisible();
   expect((await request.get(owner.profile.publicUrl)).status()).toBe(200);
+});
+
+test('the shared QR image decodes to the public URL', async ({ page }) => {
+  const owner = await createOwner();
+  await openApp(page, owner, owner.profilePath);
+  await getButton(page, 'Share').click();
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share QR image').click();
+
+  const { data, width, height } = PNG.sync.read(await readFile(await (await download).path()));
+  expect(decodeQrCode(new Uint8ClampedArray(data), width, height)?.data).toBe(
+    owner.profile.publicUrl,
+  );
 });
 
 test('the preview records no view and no click', async ({ page, context }) => {

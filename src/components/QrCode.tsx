@@ -1,13 +1,12 @@
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { PixelRatio, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import type Svg from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { encode } from 'uqr';
 import { createStylesHook, radii, useColors } from '@/theme';
 
 /** 10 cm at 300 dpi. */
 const EXPORT_SIZE_PIXELS = 1200;
-/** Scanners need a margin of 4 modules, and a URL's code is at least 25 modules wide. */
-const QUIET_ZONE_RATIO = 4 / 25;
+const QUIET_ZONE_MODULES = 4;
 
 export interface QrCodeHandle {
   /** Resolves to a Base64 PNG. */
@@ -21,16 +20,23 @@ interface QrCodeProps {
   ref: Ref<QrCodeHandle>;
 }
 
-export function QrCode({ url, label, size, ref }: QrCodeProps) {
+function QrSvg({ url, size, ref }: { url: string; size: number; ref?: Ref<Svg> }) {
   const colors = useColors();
+  const code = encode(url, { ecc: 'M', border: QUIET_ZONE_MODULES });
+  const squares = code.data.flatMap((row, y) =>
+    row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
+  return (
+    <Svg ref={ref} width={size} height={size} viewBox={`0 0 ${code.size} ${code.size}`}>
+      <Rect width={code.size} height={code.size} fill={colors.qrBackground} />
+      <Path d={squares.join('')} fill={colors.qrForeground} />
+    </Svg>
+  );
+}
+
+export function QrCode({ url, label, size, ref }: QrCodeProps) {
   const styles = useStyles();
   const exportSvgRef = useRef<Svg>(null);
-  const exportSize = Math.round(EXPORT_SIZE_PIXELS / PixelRatio.get());
-  const codeProps = {
-    value: url,
-    color: colors.qrForeground,
-    backgroundColor: colors.qrBackground,
-  };
   useImperativeHandle(ref, () => ({
     exportPng: () => new Promise((resolve) => exportSvgRef.current?.toDataURL(resolve)),
   }));
@@ -39,15 +45,14 @@ export function QrCode({ url, label, size, ref }: QrCodeProps) {
       {/* iOS exports a view at its layout size, and Android only after drawing it, so the
           full-size code is drawn behind the visible one. */}
       <View style={styles.exportLayer}>
-        <QRCode
-          {...codeProps}
-          size={exportSize}
-          quietZone={exportSize * QUIET_ZONE_RATIO}
-          getRef={(svg) => void (exportSvgRef.current = svg)}
+        <QrSvg
+          ref={exportSvgRef}
+          url={url}
+          size={Math.round(EXPORT_SIZE_PIXELS / PixelRatio.get())}
         />
       </View>
       <View style={styles.visibleLayer}>
-        <QRCode {...codeProps} size={size} quietZone={size * QUIET_ZONE_RATIO} />
+        <QrSvg url={url} size={size} />
       </View>
     </View>
   );

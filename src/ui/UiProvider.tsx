@@ -4,7 +4,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors, useIsDark } from '@/theme';
 import { ConfirmationHost } from './ConfirmationHost';
@@ -15,8 +15,9 @@ function useLibraryThemes() {
   const colors = useColors();
   const isDark = useIsDark();
   const isMotionReduced = useReducedMotion();
+  // Paper's default theme. Importing MD3LightTheme by name would bundle all of its components.
+  const paperBase = usePaperTheme();
   return useMemo(() => {
-    const paperBase = isDark ? MD3DarkTheme : MD3LightTheme;
     const navigationBase = isDark ? DarkTheme : DefaultTheme;
     const {
       primary,
@@ -29,6 +30,7 @@ function useLibraryThemes() {
     return {
       paperTheme: {
         ...paperBase,
+        dark: isDark,
         animation: { scale: isMotionReduced ? 0 : 1 },
         colors: {
           ...paperBase.colors,
@@ -42,7 +44,7 @@ function useLibraryThemes() {
       },
       navigationTheme: { ...navigationBase, colors: { ...navigationBase.colors, background } },
     };
-  }, [colors, isDark, isMotionReduced]);
+  }, [colors, isDark, isMotionReduced, paperBase]);
 }
 
 /** Hides the screens from screen readers while a sheet covers them. */
