@@ -1,5 +1,5 @@
 import { create as createAxios, type AxiosAdapter } from 'axios';
-import { convertToApiError, getErrorCode } from './errors';
+import { ApiError, convertToApiError, getErrorCode } from './errors';
 import { client } from './generated/client.gen';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -32,6 +32,14 @@ export function configureApiClient({ baseUrl, adapter }: ApiConnection, session:
     const isSignInRequest = config.url?.startsWith(`${baseUrl}/auth/`);
     if (!isSignInRequest) config.headers.set('Authorization', getAuthorization(), false);
     return config;
+  });
+  instance.interceptors.response.use((response) => {
+    // The result of an earlier session's request must not reach the next account's cache.
+    const sentAuthorization = response.config.headers.Authorization;
+    if (sentAuthorization && session.getToken() && sentAuthorization !== getAuthorization()) {
+      throw new ApiError('unauthenticated');
+    }
+    return response;
   });
   instance.interceptors.response.use(undefined, (error) => {
     const apiError = convertToApiError(error);

@@ -31,6 +31,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   buster: QUERY_CACHE_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {
+    shouldDehydrateMutation: () => false,
     // The default would also drop a query whose last refetch failed.
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
   },

@@ -65,6 +65,9 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   }, [isSaved, shouldClose]);
 
   function showSaveError(error: unknown) {
+    const fieldNames = Object.keys(form.getValues()) as Path<Values>[];
+    // `onSave` has already shown the error beside a field.
+    if (fieldNames.some((name) => form.getFieldState(name).invalid)) return;
     const fieldError = getProblem(error)?.errors?.find(({ field }) => field in form.getValues());
     if (!fieldError) return setSaveError(describeError(error));
     const message = t(`fieldErrors.${fieldError.code}`);

@@ -79,6 +79,19 @@ test('a late 401 for an earlier token keeps the new session', async () => {
   expect(await app.services.sessionStore.read()).not.toBeNull();
 });
 
+test('a late success for an earlier token is withheld from the next account', async () => {
+  const app = createTestApp();
+  await app.launch();
+  const releaseResponses = app.delayResponses(/GET \/profiles$/);
+  const lateResult = listProfiles().catch((error) => error);
+  await advanceTime();
+  await act(() => startSession(createFakeSession(app.state, { email: 'next@bakery.example' })));
+
+  await releaseResponses();
+
+  expect(await lateResult).toMatchObject({ code: 'unauthenticated' });
+});
+
 test.each(['ERR_NETWORK', 'ETIMEDOUT'])('%s does not end the session', async (code) => {
   const app = createTestApp();
   app.failRequests(/./, code);

@@ -1,5 +1,6 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits, type Currency, type Item } from '@/api';
 import { useProfileId } from '@/api/profileCache';
@@ -24,7 +25,7 @@ interface ItemListProps {
   cachedAt: number;
 }
 
-function getRowContent(item: Item, currencies: Currency[]): SortableRowContent {
+function buildRowContent(item: Item, currencies: Currency[]): SortableRowContent {
   const currency = findCurrency(currencies, item.currency);
   const kindLabel = i18n.t(`items.kinds.${item.kind}`);
   return {
@@ -40,6 +41,10 @@ function getRowContent(item: Item, currencies: Currency[]): SortableRowContent {
 function ItemList({ profileId, items, currencies, cachedAt }: ItemListProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const getRowContent = useCallback(
+    (item: Item) => buildRowContent(item, currencies),
+    [currencies],
+  );
   const screenProps = { title: t('items.title'), cachedAt };
   const addAction = {
     label: t('items.add'),
@@ -66,7 +71,7 @@ function ItemList({ profileId, items, currencies, cachedAt }: ItemListProps) {
     >
       <SortableList
         entries={items}
-        getRowContent={(item) => getRowContent(item, currencies)}
+        getRowContent={getRowContent}
         onReorder={(orderedIds) => itemList.reorderOptimistically(profileId, orderedIds)}
       />
     </DataScreen>
