@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type DataTag, type QueryKey } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { getErrorCode } from './errors';
+import { serializeQueryCache } from './serializeQueryCache';
 
 /** Increment when a cached response changes shape. Bio drafts are stored apart and are kept. */
 const QUERY_CACHE_VERSION = '1';
@@ -27,6 +28,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     storage: AsyncStorage,
     key: 'queryCache',
     throttleTime: 300,
+    serialize: serializeQueryCache,
   }),
   buster: QUERY_CACHE_VERSION,
   maxAge: Infinity,
