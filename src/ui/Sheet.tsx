@@ -17,7 +17,10 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
-  /** Takes the full height and leaves scrolling to the content, such as a FlashList. */
+  /**
+   * Takes the full height above the keyboard and leaves scrolling to the content, such as a
+   * FlashList. Required for content with a text field.
+   */
   isFullHeight?: boolean;
 }
 
@@ -37,7 +40,8 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const marginBottom = Math.max(keyboardHeight, insets.bottom) + SHEET_INSET;
+  // The keyboard that `Sheet` dismisses counts as visible until its animation has ended.
+  const marginBottom = Math.max(isFullHeight ? keyboardHeight : 0, insets.bottom) + SHEET_INSET;
   const maxHeight = useWindowDimensions().height - insets.top - spacing.lg - marginBottom;
   return (
     <Animated.View
@@ -78,6 +82,8 @@ export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isOpen, onClose } = props;
+  // On iOS, Paper applies `maxWidth` to an inner view that `alignSelf` does not center.
+  const width = Math.min(useWindowDimensions().width, sizes.contentMaxWidth);
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
@@ -91,7 +97,7 @@ export function Sheet(props: SheetProps) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.wrapper}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, { width }]}
       >
         <SheetPanel {...props} />
       </Modal>
@@ -101,12 +107,7 @@ export function Sheet(props: SheetProps) {
 
 const useStyles = createStylesHook((colors) => ({
   wrapper: { justifyContent: 'flex-end', marginTop: 0, marginBottom: 0 },
-  container: {
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: 'center',
-    shadowColor: colors.transparent,
-  },
+  container: { alignSelf: 'center', shadowColor: colors.transparent },
   panel: {
     marginHorizontal: SHEET_INSET,
     overflow: 'hidden',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, sizes, spacing } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
@@ -12,6 +12,9 @@ interface TabBarProps {
   action?: ReactNode;
 }
 
+// iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ tabs, action }: TabBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -21,7 +24,7 @@ export function TabBar({ tabs, action }: TabBarProps) {
         {tabs.map(({ label, icon, isSelected, onPress }) => (
           <Touchable
             key={label}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={onPress}

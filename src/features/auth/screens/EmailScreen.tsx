@@ -13,6 +13,7 @@ import { createStylesHook, sizes, spacing, useColors } from '@/theme';
 import { AwningStripes, Button, Card, Notice, Text } from '@/ui';
 import { DeviceAccountCard } from '../components/DeviceAccountCard';
 import { PolicyFooter } from '../components/PolicyFooter';
+import { StatusBarBackground } from '../components/StatusBarBackground';
 import { useDeviceAccount } from '../hooks/useDeviceAccount';
 import { isValidEmail, normalizeEmail } from '../input';
 import { sendCode } from '../pendingCode';
@@ -73,42 +74,44 @@ export function EmailScreen() {
   const { width, height } = useWindowDimensions();
   const deviceAccount = useDeviceAccount();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={CARET_CLEARANCE}
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.screen}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-    >
-      <AwningStripes
-        height={insets.top + height * 0.18}
-        stripeCount={width > sizes.contentMaxWidth ? 13 : 7}
-        color={colors.stripe}
-        alternateColor={colors.stripeAlternate}
-      />
-      <View style={styles.column}>
-        <View style={styles.introduction}>
-          <Text role="heading" variant="display">
-            {t('auth.appName')}
+    <View style={styles.screen}>
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <AwningStripes
+          height={insets.top + height * 0.18}
+          stripeCount={width > sizes.contentMaxWidth ? 13 : 7}
+          color={colors.stripe}
+          alternateColor={colors.stripeAlternate}
+        />
+        <View style={styles.column}>
+          <View style={styles.introduction}>
+            <Text role="heading" variant="display">
+              {t('auth.appName')}
+            </Text>
+            <Text color="textMuted" style={styles.slogan}>
+              {t('auth.slogan')}
+            </Text>
+          </View>
+          <OfflineBanner />
+          {deviceAccount && <DeviceAccountCard {...deviceAccount} />}
+          <EmailForm isPrimary={!deviceAccount} />
+          <Text variant="secondary" color="textMuted" align="center">
+            {t('auth.noPassword')}
           </Text>
-          <Text color="textMuted" style={styles.slogan}>
-            {t('auth.slogan')}
-          </Text>
+          <PolicyFooter />
         </View>
-        <OfflineBanner />
-        {deviceAccount && <DeviceAccountCard {...deviceAccount} />}
-        <EmailForm isPrimary={!deviceAccount} />
-        <Text variant="secondary" color="textMuted" align="center">
-          {t('auth.noPassword')}
-        </Text>
-        <PolicyFooter />
-      </View>
-    </KeyboardAwareScrollView>
+      </KeyboardAwareScrollView>
+      <StatusBarBackground />
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  screen: { backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
   column: {
     flexGrow: 1,
