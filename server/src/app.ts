@@ -25,8 +25,10 @@ export function createApp(dependencies: Dependencies): Express {
       // Images are embedded by the app and by link previews on other origins.
       crossOriginResourcePolicy: { policy: 'cross-origin' },
       // These concern scripts, Flash or obsolete browsers, and each header costs time on every page.
+      crossOriginOpenerPolicy: false,
       originAgentCluster: false,
       xDownloadOptions: false,
+      xFrameOptions: false,
       xPermittedCrossDomainPolicies: false,
       xXssProtection: false,
     }),

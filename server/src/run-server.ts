@@ -1,14 +1,15 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import { closeDependencies, type Dependencies } from './dependencies.ts';
+import { createHttpServer } from './http/create-http-server.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
 import { scheduledJobs } from './jobs/scheduled-jobs.ts';
 
 /** Runs until SIGTERM or SIGINT, then finishes the requests and jobs in flight and disconnects. */
-export async function runServer(app: RequestListener, dependencies: Dependencies): Promise<void> {
+export async function runServer(app: Express, dependencies: Dependencies): Promise<void> {
   const { config, logger } = dependencies;
-  const server = createServer(app).listen(config.PORT, config.HOST);
+  const server = createHttpServer(app).listen(config.PORT, config.HOST);
   await once(server, 'listening');
   logger.info({ port: (server.address() as AddressInfo).port }, 'Listening');
   const jobRunner = startJobRunner(dependencies, scheduledJobs);

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
@@ -8,6 +7,7 @@ import { createApp } from '../app.ts';
 import { parseConfig } from '../config.ts';
 import { closeDependencies, createDependencies } from '../dependencies.ts';
 import { API_BASE_PATH } from '../http/api-router.ts';
+import { createHttpServer } from '../http/create-http-server.ts';
 import { addSeconds } from '../lib/clock.ts';
 import { createLogger } from '../lib/logger.ts';
 import type { Mail } from '../lib/mailer.ts';
@@ -62,7 +62,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   const logger = createLogger('debug', { write: (line) => logLines.push(line) });
   const dependencies = createDependencies(config, { clock, mailer, logger });
 
-  const httpServer = createServer(createApp(dependencies)).listen(0, '127.0.0.1');
+  const httpServer = createHttpServer(createApp(dependencies)).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   afterAll(async () => {
     await httpServer[Symbol.asyncDispose]();

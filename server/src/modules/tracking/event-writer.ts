@@ -8,10 +8,10 @@ export type NewEvent = Omit<typeof events.$inferSelect, 'id' | 'visitorKey'>;
 // foreign key. FOR KEY SHARE makes that hold for a deletion that has not committed yet.
 const INSERT_EVENTS_SQL = `
   insert into events (profile_id, kind, link_id, visitor_hash, country, city, device, at)
-  select batch.*
+  select "profileId", kind, "linkId", "visitorHash", country, city, device, to_timestamp(at / 1000)
   from json_to_recordset($1) as batch (
     "profileId" uuid, kind event_kind, "linkId" uuid, "visitorHash" text,
-    country text, city text, device device_type, at timestamptz
+    country text, city text, device device_type, at double precision
   )
   where batch."profileId" in (select id from profiles where id = any($2) for key share)`;
 
@@ -19,10 +19,12 @@ const INSERT_EVENTS_SQL = `
 export function createEventWriter(database: Database) {
   const loader = createBatchLoader(async (batch: readonly NewEvent[]) => {
     const profileIds = new Set(batch.map((event) => event.profileId));
+    // Formatting a Date would take longer than serialising the rest of the event.
+    const rows = batch.map((event) => ({ ...event, at: event.at.getTime() }));
     await database.$client.query({
       name: 'insert_events',
       text: INSERT_EVENTS_SQL,
-      values: [JSON.stringify(batch), [...profileIds]],
+      values: [JSON.stringify(rows), [...profileIds]],
     });
     return batch.map(() => undefined);
   });
