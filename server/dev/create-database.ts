@@ -1,6 +1,8 @@
+// Runs before the watched dev server, so that an unreachable PostgreSQL ends `npm run dev`.
 import pg from 'pg';
+import { devConfig } from './config.ts';
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const maintenanceUrl = new URL(databaseUrl);
   const databaseName = decodeURIComponent(maintenanceUrl.pathname.slice(1));
   maintenanceUrl.pathname = 'postgres';
@@ -18,3 +20,11 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     await client.end();
   }
 }
+
+await createDatabaseIfMissing(devConfig.DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    `Cannot use PostgreSQL at ${new URL(devConfig.DATABASE_URL).host} (${error.message || error.code}). ` +
+      'Start it, or set DATABASE_URL in server/.env to its address.',
+  );
+  process.exit(1);
+});
