@@ -4,6 +4,9 @@
 .clock {
   --icon: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path fill='none' stroke='black' stroke-width='2.2' stroke-linecap='round' stroke-linejoin='round' d='M12 3a9 9 0 1 0 .1 0M12 7v5l4 2'/></svg>");
 }
+.brand-mark {
+  --icon: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='172 172 680 680'><path d='M262 232h500l90 238a68 68 0 0 1-136 0 68 68 0 0 1-136 0 68 68 0 0 1-136 0 68 68 0 0 1-136 0 68 68 0 0 1-136 0z'/><path stroke='black' stroke-width='60' stroke-linecap='round' d='M322 652h380M402 754h220'/></svg>");
+}
 .logo:empty::before {
   content: '';
   width: 46px;
