@@ -18,5 +18,5 @@ export function StatusBarBackground() {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  band: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.stripe },
+  band: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.heroBottom },
 }));
