@@ -23,6 +23,7 @@ export const bio = {
     saved: 'Saved',
     unsaved: 'Draft kept on this phone',
     unstored: "Unsaved. This phone couldn't keep a draft.",
+    unconfirmed: 'Last save not confirmed',
     saving: 'Saving…',
     failed: 'Not saved',
     conflict: 'Changed on another device',

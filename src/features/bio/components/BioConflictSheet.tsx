@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { listBioRevisionsOptions, textRules, type Profile } from '@/api';
 import { formatRecentInstant } from '@/lib/dates';
@@ -30,16 +31,16 @@ function SavedVersionCard({ profileId, saved }: { profileId: string; saved: Save
 function ConflictButtons({ profile, text }: { profile: Profile; text: string }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const obstacle = isOnline
+  const disabledReason = isOnline
     ? describeTextViolation(measureBio(text), textRules.bio)
     : t('common.offline');
   return (
     <>
-      {obstacle && <Notice tone="warning" message={obstacle} />}
+      {disabledReason && <Notice tone="warning" message={disabledReason} />}
       <Button
         label={t('bio.conflict.saveDraft')}
         onPress={() => saveBioDraft(profile)}
-        isDisabled={!!obstacle}
+        isDisabled={!!disabledReason}
       />
       <Button
         variant="tonal"
@@ -53,10 +54,11 @@ function ConflictButtons({ profile, text }: { profile: Profile; text: string }) 
 export function BioConflictSheet({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const state = useBioEditorState(profile);
+  const isScreenFocused = useIsFocused();
   if (!hasConflict(state)) return null;
   return (
     <Sheet
-      isOpen={!state.isConflictDismissed}
+      isOpen={isScreenFocused && !state.isConflictDismissed}
       title={t('bio.conflict.title')}
       onClose={() => dispatchToBioEditor(profile, { type: 'conflictDismissed' })}
       footer={<ConflictButtons profile={profile} text={state.text} />}

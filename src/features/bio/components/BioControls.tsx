@@ -1,11 +1,12 @@
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError, type Profile } from '@/api';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { Button, ButtonRow, Notice, useAnnouncement } from '@/ui';
 import { measureBio } from '../editor/measureBio';
-import { hasConflict, hasUnsavedText } from '../editor/reducer';
-import { saveBioDraft } from '../editor/saveBioDraft';
+import { hasConflict, hasUnconfirmedSave, hasUnsavedText } from '../editor/reducer';
+import { confirmSavedBio, saveBioDraft } from '../editor/saveBioDraft';
 import { dispatchToBioEditor, useBioEditorState } from '../editor/store';
 import { BioStatusLine } from './BioStatusLine';
 
@@ -22,6 +23,12 @@ export function BioControls({ profile }: { profile: Profile }) {
     ? t(isChanged ? 'bio.draftReplaced' : 'bio.draftDiscarded')
     : undefined;
   useAnnouncement(undoMessage);
+
+  const isUnconfirmed = hasUnconfirmedSave(state);
+  const fetchSavedBio = useEffectEvent(() => void confirmSavedBio(profile));
+  useEffect(() => {
+    if (isUnconfirmed && isOnline) fetchSavedBio();
+  }, [isUnconfirmed, isOnline]);
 
   const mainButton = hasConflict(state) ? (
     <Button
@@ -55,14 +62,14 @@ export function BioControls({ profile }: { profile: Profile }) {
           }}
         />
       )}
-      {(isChanged || request.status !== 'idle') && (
+      {(isChanged || isUnconfirmed || request.status !== 'idle') && (
         <ButtonRow>
           <Button
             isCompact
             variant="tonal"
             label={t('bio.discard')}
             onPress={() => dispatchToBioEditor(profile, { type: 'draftDiscarded' })}
-            isDisabled={isSaving}
+            isDisabled={isSaving || isUnconfirmed}
           />
           {mainButton}
         </ButtonRow>

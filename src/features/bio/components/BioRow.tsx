@@ -1,4 +1,4 @@
-import { ArticleIcon } from 'phosphor-react-native/src/icons/Article';
+import { LinkIcon } from 'phosphor-react-native/src/icons/Link';
 import { useTranslation } from 'react-i18next';
 import type { Profile } from '@/api';
 import { navigateToProfile } from '@/lib/navigation';
@@ -12,7 +12,7 @@ export function BioRow({ profile }: { profile: Profile }) {
   const savedSummary = normalizeText(profile.bio, { multiline: false }) || t('bio.rowEmpty');
   return (
     <ListRow
-      icon={ArticleIcon}
+      icon={LinkIcon}
       title={t('bio.screenTitle')}
       subtitle={hasBioDraft ? t('bio.rowDraft') : savedSummary}
       subtitleColor={hasBioDraft ? 'warning' : undefined}

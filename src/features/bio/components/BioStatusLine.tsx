@@ -11,7 +11,12 @@ import type { TextMeasurement } from '@/lib/text';
 import { useBioDraftStore } from '@/store/bioDrafts';
 import { spacing, type ColorName } from '@/theme';
 import { Icon, Text, type IconComponent } from '@/ui';
-import { hasConflict, hasUnsavedText, type BioEditorState } from '../editor/reducer';
+import {
+  hasConflict,
+  hasUnconfirmedSave,
+  hasUnsavedText,
+  type BioEditorState,
+} from '../editor/reducer';
 import { BioCounter } from './BioCounter';
 
 interface BioStatusLineProps {
@@ -26,6 +31,7 @@ const statusAppearances = {
   savedLive: { icon: CheckCircleIcon, color: 'success' },
   unsaved: { icon: DeviceMobileIcon, color: 'textMuted' },
   unstored: { icon: WarningCircleIcon, color: 'warning' },
+  unconfirmed: { icon: WarningCircleIcon, color: 'warning' },
   saving: { icon: ArrowsClockwiseIcon, color: 'textMuted' },
   conflict: { icon: WarningCircleIcon, color: 'warning' },
   failed: { icon: WarningCircleIcon, color: 'error' },
@@ -35,6 +41,7 @@ function getStatus(profile: Profile, state: BioEditorState, hasWriteFailed: bool
   if (hasConflict(state)) return 'conflict';
   if (state.request.status !== 'idle') return state.request.status;
   if (hasUnsavedText(state)) return hasWriteFailed ? 'unstored' : 'unsaved';
+  if (hasUnconfirmedSave(state)) return 'unconfirmed';
   if (state.saved.bioVersion === 0) return 'empty';
   return profile.status === 'live' ? 'savedLive' : 'saved';
 }

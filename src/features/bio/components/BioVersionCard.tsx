@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { Card, Text } from '@/ui';
 
 interface BioVersionCardProps {
@@ -14,7 +14,7 @@ export function BioVersionCard({ caption, text, trailing }: BioVersionCardProps)
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, !!trailing && styles.tallHeader]}>
         <Text variant="caption" color="textMuted" style={styles.caption}>
           {caption}
         </Text>
@@ -34,6 +34,7 @@ export function BioVersionCard({ caption, text, trailing }: BioVersionCardProps)
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  tallHeader: { minHeight: sizes.compactButton },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   caption: { flex: 1 },
   text: { overflow: 'hidden' },

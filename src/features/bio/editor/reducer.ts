@@ -21,6 +21,7 @@ export type BioEditorAction =
   | { type: 'draftDiscarded' }
   | { type: 'replacementUndone' }
   | { type: 'savedBioReceived'; saved: SavedBio }
+  | { type: 'savedBioConfirmed'; saved: SavedBio }
   | { type: 'saveStarted'; sentText: string; baseVersion: number }
   | { type: 'saveSucceeded'; sentText: string; saved: SavedBio }
   | { type: 'saveConflicted'; saved: SavedBio }
@@ -33,6 +34,16 @@ const IDLE = { status: 'idle' } as const;
 /** After a restart the cached profile can be older than the draft, and then says nothing about it. */
 export function hasUnsavedText(state: BioEditorState): boolean {
   return state.baseVersion > state.saved.bioVersion || normalizeBio(state.text) !== state.saved.bio;
+}
+
+/** The editor shows the saved bio, but a save without a response may have replaced it. */
+export function hasUnconfirmedSave(state: BioEditorState): boolean {
+  const isOtherText = (text: string) => text !== state.saved.bio;
+  return (
+    state.request.status === 'idle' &&
+    !hasUnsavedText(state) &&
+    state.unconfirmedTexts.some(isOtherText)
+  );
 }
 
 export function hasConflict(state: BioEditorState): boolean {
@@ -48,15 +59,25 @@ export function selectDraft(state: BioEditorState): BioDraft | undefined {
 
 /** Puts `text` on top of the saved version. */
 function rebaseText(state: BioEditorState, text: string): BioEditorState {
-  return { ...state, text, baseVersion: state.saved.bioVersion, unconfirmedTexts: [] };
+  return { ...state, text, baseVersion: state.saved.bioVersion };
+}
+
+/** This device saved the saved version, so the draft that Undo holds moves on top of it too. */
+function rebaseOnOwnSave(state: BioEditorState): BioEditorState {
+  const newState = rebaseText(state, state.text);
+  if (state.replacedDraft?.baseVersion !== state.baseVersion) return newState;
+  return {
+    ...newState,
+    replacedDraft: { ...state.replacedDraft, baseVersion: newState.baseVersion },
+  };
 }
 
 /** A newer version is no conflict when it equals the draft, or when this device saved it. */
 function resolveFalseConflict(state: BioEditorState): BioEditorState {
   const { saved, text, baseVersion, unconfirmedTexts } = state;
   if (baseVersion >= saved.bioVersion) return state;
-  const isOwnText = unconfirmedTexts.includes(saved.bio) || normalizeBio(text) === saved.bio;
-  return isOwnText ? { ...state, baseVersion: saved.bioVersion } : state;
+  if (unconfirmedTexts.includes(saved.bio)) return rebaseOnOwnSave(state);
+  return normalizeBio(text) === saved.bio ? rebaseText(state, text) : state;
 }
 
 function receiveSavedBio(state: BioEditorState, { bio, bioVersion }: SavedBio): BioEditorState {
@@ -70,10 +91,19 @@ function receiveSavedBio(state: BioEditorState, { bio, bioVersion }: SavedBio): 
 
 function completeSave(state: BioEditorState, sentText: string, saved: SavedBio): BioEditorState {
   const newState = { ...receiveSavedBio(state, saved), request: IDLE, unconfirmedTexts: [] };
-  if (newState.saved.bio === sentText) return rebaseText(newState, state.text);
-  // Another device has already saved on top of `sentText`, which is now in History.
-  const hasNewerTyping = normalizeBio(state.text) !== sentText;
-  return hasNewerTyping ? resolveFalseConflict(newState) : rebaseText(newState, newState.saved.bio);
+  // A different text means that another device has already saved on top of `sentText`.
+  return newState.saved.bio === sentText
+    ? rebaseOnOwnSave(newState)
+    : resolveFalseConflict(newState);
+}
+
+function rejectSave(state: BioEditorState, saved: SavedBio): BioEditorState {
+  // A database that was restored from a backup is behind the draft; the user then decides too.
+  const newState =
+    saved.bioVersion < state.baseVersion
+      ? { ...state, saved, baseVersion: saved.bioVersion - 1 }
+      : resolveFalseConflict(receiveSavedBio(state, saved));
+  return { ...newState, unconfirmedTexts: [], request: IDLE, isConflictDismissed: false };
 }
 
 function replaceDraft(state: BioEditorState, text: string): BioEditorState {
@@ -99,11 +129,16 @@ export function reduceBioEditor(state: BioEditorState, action: BioEditorAction):
       return resolveFalseConflict({
         ...state,
         ...state.replacedDraft,
+        unconfirmedTexts: state.unconfirmedTexts,
         replacedDraft: null,
         isConflictDismissed: true,
       });
     case 'savedBioReceived':
       return receiveSavedBio(state, action.saved);
+    case 'savedBioConfirmed': {
+      const newState = receiveSavedBio(state, action.saved);
+      return hasUnconfirmedSave(newState) ? { ...newState, unconfirmedTexts: [] } : newState;
+    }
     case 'saveStarted':
       return {
         ...state,
@@ -114,10 +149,8 @@ export function reduceBioEditor(state: BioEditorState, action: BioEditorAction):
       };
     case 'saveSucceeded':
       return completeSave(state, action.sentText, action.saved);
-    case 'saveConflicted': {
-      const resolvedState = resolveFalseConflict(receiveSavedBio(state, action.saved));
-      return { ...resolvedState, unconfirmedTexts: [], request: IDLE, isConflictDismissed: false };
-    }
+    case 'saveConflicted':
+      return rejectSave(state, action.saved);
     case 'saveFailed':
       return resolveFalseConflict({ ...state, request: { status: 'failed', error: action.error } });
     case 'conflictDismissed':

@@ -1,12 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
-import {
-  getProblem,
-  listBioRevisionsOptions,
-  saveBio,
-  type BioRevision,
-  type Profile,
-} from '@/api';
-import { patchCachedProfile } from '@/api/profileCache';
+import { getProblem, getProfile, listBioRevisionsOptions, saveBio, type Profile } from '@/api';
+import { patchCachedProfile, updateCachedProfiles } from '@/api/profileCache';
 import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 import { playLightHaptic } from '@/ui';
@@ -19,12 +13,16 @@ async function cacheSavedBio(profileId: string, { bio, bioVersion }: SavedBio): 
   void queryClient.invalidateQueries(listBioRevisionsOptions({ path: { id: profileId } }));
 }
 
-async function handleConflict(profile: Profile, sentText: string, revision: BioRevision) {
-  dispatchToBioEditor(profile, { type: 'saveConflicted', saved: revision });
-  const state = getBioEditorState(profile);
+async function handleConflict(profile: Profile, sentText: string, { bio, bioVersion }: SavedBio) {
+  // The server's version replaces the cached one even when it is lower, as after a database restore.
+  const currentProfile = { ...profile, bio, bioVersion };
+  await updateCachedProfiles((profiles) =>
+    profiles.map((other) => (other.id === profile.id ? { ...other, bio, bioVersion } : other)),
+  );
+  dispatchToBioEditor(currentProfile, { type: 'saveConflicted', saved: { bio, bioVersion } });
+  const state = getBioEditorState(currentProfile);
   // The newer version was this device's own earlier save, whose response was lost.
-  const retry = hasConflict(state) ? undefined : sendBio(profile, sentText, state.baseVersion);
-  await Promise.all([cacheSavedBio(profile.id, revision), retry]);
+  if (!hasConflict(state)) await sendBio(currentProfile, sentText, state.baseVersion);
 }
 
 async function sendBio(profile: Profile, sentText: string, baseVersion: number): Promise<void> {
@@ -40,8 +38,7 @@ async function sendBio(profile: Profile, sentText: string, baseVersion: number):
     await cacheSavedBio(profile.id, data);
   } catch (error) {
     const revision = getProblem(error)?.currentRevision;
-    if (revision && revision.bioVersion > baseVersion)
-      await handleConflict(profile, sentText, revision);
+    if (revision) await handleConflict(profile, sentText, revision);
     else dispatchToBioEditor(profile, { type: 'saveFailed', error });
   }
 }
@@ -54,4 +51,12 @@ export async function saveBioDraft(profile: Profile): Promise<void> {
   const { text, baseVersion, saved, request } = getBioEditorState(profile);
   if (request.status === 'saving') return;
   await sendBio(profile, normalizeBio(text), Math.max(baseVersion, saved.bioVersion));
+}
+
+/** Asks whether a save without a response was applied. On failure the save stays unconfirmed. */
+export async function confirmSavedBio(profile: Profile): Promise<void> {
+  const response = await getProfile({ path: { id: profile.id } }).catch(() => undefined);
+  if (!response) return;
+  dispatchToBioEditor(profile, { type: 'savedBioConfirmed', saved: response.data });
+  await cacheSavedBio(profile.id, response.data);
 }
