@@ -36,12 +36,13 @@ export async function captureScreen(page: Page, name: string) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     await waitForRendering(page);
-    for (const colorScheme of ['dark', 'light'] as const) {
+    for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${name}.${colorScheme}-${width}`);
     }
   }
 
+  await page.emulateMedia({ colorScheme: 'light' });
   const { width, height } = PHONE;
   const overflow = await measureScrollOverflow(page);
   if (overflow === 0) return;

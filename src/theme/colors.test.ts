@@ -12,6 +12,7 @@ const pairs = [
   ['onHeroMuted', 'heroTop'],
   ['heroBottom', 'onHero'],
   ['text', 'thumb'],
+  ['primaryText', 'highlight'],
 ];
 
 describe.each(Object.entries({ light: lightColors, dark: darkColors }))('%s', (_scheme, colors) => {

@@ -2,8 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook, radii, spacing, useColors } from '@/theme';
+import { AwningStripes } from './AwningStripes';
 
 interface CardProps extends PropsWithChildren {
+  /** The blue card under a canopy. Its content brings its own padding. */
   isHero?: boolean;
   /** Omits the padding and the gap, for content that reaches the card's edges. */
   isFlush?: boolean;
@@ -23,8 +25,16 @@ export function Card({ isHero, isFlush, style, children }: CardProps) {
         colors={isHero ? [colors.heroTop, colors.heroBottom] : [colors.cardTop, colors.cardBottom]}
         start={GRADIENT_START}
         end={GRADIENT_END}
-        style={[styles.surface, !isFlush && styles.padded, style]}
+        style={[styles.surface, !isFlush && !isHero && styles.padded, style]}
       >
+        {isHero && (
+          <AwningStripes
+            height={34}
+            stripeCount={11}
+            color={colors.heroStripe}
+            alternateColor={colors.heroStripeAlternate}
+          />
+        )}
         {children}
       </LinearGradient>
       <View style={styles.edge} />

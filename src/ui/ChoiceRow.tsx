@@ -21,7 +21,7 @@ export function ChoiceRow({ isSelected, onSelect, ...rowProps }: ChoiceRowProps)
         <Icon
           source={isSelected ? CheckCircleIcon : CircleIcon}
           size={24}
-          color={isSelected ? 'primaryText' : 'fieldBorder'}
+          color={isSelected ? 'primaryText' : 'placeholder'}
           isFilled={isSelected}
         />
       }

@@ -1,4 +1,5 @@
-import { createStylesHook, radii, sizes, type ColorName } from '@/theme';
+import { ActivityIndicator } from 'react-native-paper';
+import { createStylesHook, radii, sizes, useColors, type ColorName } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -10,20 +11,27 @@ interface IconButtonProps {
   isPlain?: boolean;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isBusy?: boolean;
   color?: ColorName;
 }
 
 export function IconButton(props: IconButtonProps) {
-  const { icon, label, onPress, isPlain, isFilled, isDisabled, color = 'text' } = props;
+  const { icon, label, onPress, isPlain, isFilled, isDisabled, isBusy, color = 'text' } = props;
+  const colors = useColors();
   const styles = useStyles();
   return (
     <Touchable
       onPress={onPress}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
       aria-label={label}
       style={[styles.button, !isPlain && styles.raised]}
     >
-      <Icon source={icon} color={isDisabled ? 'toggleOff' : color} isFilled={isFilled} />
+      {isBusy ? (
+        <ActivityIndicator size={20} color={colors[color]} />
+      ) : (
+        <Icon source={icon} color={isDisabled ? 'toggleOff' : color} isFilled={isFilled} />
+      )}
     </Touchable>
   );
 }

@@ -34,7 +34,7 @@ export function ListRow(props: ListRowProps) {
   const colors = useColors();
   const chevron = onPress && <Icon source={CaretRightIcon} size={16} color="textMuted" />;
   const content = (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
+    <View style={[styles.row, isDisabled && !trailing && styles.disabled]}>
       {leading ?? (icon && <IconCircle icon={icon} tone={isDestructive ? 'error' : 'primary'} />)}
       <View style={styles.texts}>
         <Text

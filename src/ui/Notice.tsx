@@ -20,7 +20,7 @@ export function Notice({ title, message, tone = 'primary', icon, action }: Notic
   const { foreground, fill } = tones[tone];
   const backgroundColor = useColors()[fill];
   const isAlert = tone === 'error' || tone === 'warning';
-  useAnnouncement(isAlert ? (title ?? message) : undefined);
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Icon

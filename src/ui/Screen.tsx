@@ -8,6 +8,7 @@ import {
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, sizes, spacing, useColors } from '@/theme';
+import { BottomFade } from './BottomFade';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
@@ -29,7 +30,7 @@ export const ScreenScrollContext = createContext<
   AnimatedRef<KeyboardAwareScrollViewRef> | undefined
 >(undefined);
 
-export function useRefreshControl(onRefresh: ScreenProps['onRefresh']) {
+function useRefreshControl(onRefresh: ScreenProps['onRefresh']) {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -93,6 +94,7 @@ export function Screen(props: ScreenProps) {
           offset={{ opened: insets.bottom }}
           style={[styles.footerBackground, { paddingBottom: insets.bottom }]}
         >
+          {isScrollable && <BottomFade color="background" />}
           <View
             style={[styles.column, styles.footer]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -3,6 +3,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { matchesSearch } from '@/lib/search';
 import { spacing } from '@/theme';
 import { ChoiceRow } from './ChoiceRow';
@@ -21,6 +22,10 @@ interface SearchableListProps {
   options: SearchableOption[];
   selectedValue: string | undefined;
   onSelect: (value: string) => void;
+}
+
+function Separator() {
+  return <Divider bold style={styles.separator} />;
 }
 
 /** A single choice from a long list. Fills its parent: a full-height sheet or a card. */
@@ -66,6 +71,7 @@ export function SearchableList({
             onSelect={() => onSelect(value)}
           />
         )}
+        ItemSeparatorComponent={Separator}
         ListEmptyComponent={
           <Text variant="secondary" color="textMuted" align="center" style={styles.empty}>
             {t('common.noMatches')}
@@ -79,5 +85,6 @@ export function SearchableList({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  separator: { marginLeft: spacing.lg },
   empty: { padding: spacing.xxl },
 });

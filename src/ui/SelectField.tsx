@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.cardGap,
+    paddingVertical: spacing.sm,
   },
   value: { flex: 1 },
 });

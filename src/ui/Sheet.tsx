@@ -8,6 +8,7 @@ import Animated, { Easing, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStylesHook, MOTION_DURATION_MS, radii, sizes, spacing } from '@/theme';
+import { BottomFade } from './BottomFade';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -69,7 +70,12 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
           {children}
         </ScrollView>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <BottomFade color="sheet" />
+          {footer}
+        </View>
+      )}
     </Animated.View>
   );
 }

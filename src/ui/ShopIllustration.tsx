@@ -21,8 +21,16 @@ export function ShopIllustration({ icon }: { icon: IconComponent }) {
     <View aria-hidden style={styles.illustration}>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Circle cx={92} cy={78} r={78} fill={colors.primaryContainer} opacity={0.6} />
-        <Rect x={36} y={44} width={112} height={92} rx={14} fill={colors.raised} />
-        <Rect x={50} y={76} width={84} height={48} rx={12} fill={colors.primaryContainer} />
+        <Rect
+          x={36}
+          y={44}
+          width={112}
+          height={92}
+          rx={14}
+          fill={colors.raised}
+          stroke={colors.fieldBorder}
+        />
+        <Rect x={50} y={76} width={84} height={48} rx={12} fill={colors.background} />
         <Rect x={16} y={132} width={152} height={6} rx={3} fill={colors.primaryText} />
         {Array.from({ length: STRIPE_COUNT }, (_, index) => (
           <Path

@@ -11,11 +11,13 @@ export interface TextFieldProps
   trailing?: ReactNode;
   /** The height at which a multi-line field stops growing and scrolls. */
   maxHeight?: number;
+  /** Shows a long single-line value on several lines; Return still submits. */
+  isWrapping?: boolean;
 }
 
 export function TextField(props: TextFieldProps) {
   const { label, isLabelHidden, hint, error, isInvalid, counter, ...otherProps } = props;
-  const { leading, trailing, maxHeight, ...inputProps } = otherProps;
+  const { leading, trailing, maxHeight, isWrapping, ...inputProps } = otherProps;
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -27,7 +29,9 @@ export function TextField(props: TextFieldProps) {
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.primaryText}
         maxFontSizeMultiplier={2}
+        submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
         {...inputProps}
+        multiline={inputProps.multiline || isWrapping}
         onFocus={(event) => {
           setIsFocused(true);
           inputProps.onFocus?.(event);

@@ -4,7 +4,15 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, MOTION_DURATION_MS, radii, sizes, spacing } from '@/theme';
+import {
+  createStylesHook,
+  MOTION_DURATION_MS,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  useColors,
+} from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { hideToast, useToastStore } from './toast';
@@ -13,6 +21,7 @@ const TOAST_DURATION_MS = 3500;
 const toneIcons = { success: CheckCircleIcon, error: WarningCircleIcon };
 
 export function ToastHost() {
+  const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -27,10 +36,10 @@ export function ToastHost() {
         <Animated.View
           entering={FadeInUp.duration(MOTION_DURATION_MS)}
           exiting={FadeOut.duration(MOTION_DURATION_MS)}
-          style={styles.toast}
+          style={[styles.toast, { backgroundColor: colors[tones[toast.tone].fill] }]}
         >
           <Icon source={toneIcons[toast.tone]} color={toast.tone} isFilled />
-          <Text variant="label" style={styles.message}>
+          <Text variant="label" color={toast.tone} style={styles.message}>
             {toast.message}
           </Text>
         </Animated.View>
@@ -56,7 +65,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.raised,
     boxShadow: `0 8px 28px ${colors.shadow}, 0 0 0 1px ${colors.hairline}`,
   },
   message: { flexShrink: 1 },

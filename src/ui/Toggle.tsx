@@ -11,9 +11,11 @@ const THUMB_INSET = 2;
 /** The graphic of a switch. The pressable around it carries the role and the state. */
 export function ToggleTrack({
   isOn,
+  isDisabled,
   offColor = 'toggleOff',
 }: {
   isOn: boolean;
+  isDisabled?: boolean;
   offColor?: ColorName;
 }) {
   const colors = useColors();
@@ -21,7 +23,13 @@ export function ToggleTrack({
   const transitionStyle = useTransitionStyle('transform');
   const translateX = isOn ? TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_INSET : 0;
   return (
-    <View style={[styles.track, { backgroundColor: colors[isOn ? 'toggleOn' : offColor] }]}>
+    <View
+      style={[
+        styles.track,
+        isDisabled && styles.disabled,
+        { backgroundColor: colors[isOn ? 'toggleOn' : offColor] },
+      ]}
+    >
       <Animated.View style={[styles.thumb, transitionStyle, { transform: [{ translateX }] }]} />
     </View>
   );
@@ -40,13 +48,14 @@ export function ToggleRow({ isOn, onChange, ...rowProps }: ToggleRowProps) {
       aria-checked={isOn}
       subtitleLineCount={4}
       onPress={() => onChange(!isOn)}
-      trailing={<ToggleTrack isOn={isOn} />}
+      trailing={<ToggleTrack isOn={isOn} isDisabled={rowProps.isDisabled} />}
     />
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   track: { width: TRACK_WIDTH, padding: THUMB_INSET, borderRadius: radii.pill },
+  disabled: { opacity: 0.45 },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
