@@ -2,7 +2,7 @@ import { create as createAxios, type AxiosAdapter } from 'axios';
 import { ApiError, convertToApiError, getErrorCode } from './errors';
 import { client } from './generated/client.gen';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiConnection {
   baseUrl: string;

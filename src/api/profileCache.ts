@@ -1,13 +1,9 @@
 // The profile list is the only cached copy of a profile; every screen selects from it.
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { useProfileId } from '@/lib/navigation';
 import { updateProfile, type Profile, type ProfileUpdate } from './generated';
 import { listProfilesOptions } from './generated/@tanstack/react-query.gen';
 import { updateCachedQuery } from './queryClient';
-
-export function useProfileId(): string {
-  return useLocalSearchParams<{ profileId: string }>().profileId;
-}
 
 /** The profile of the current route; `data` is null when the account has no such profile. */
 export function useProfileQuery() {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type DataTag, type QueryKey } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type DataTag, type QueryKey } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { getErrorCode } from './errors';
 import { serializeQueryCache } from './serializeQueryCache';
@@ -11,7 +11,16 @@ const QUERY_CACHE_VERSION = '1';
 /** `meta` of a query whose result is useless after a restart. */
 export const transientQueryMeta = { isTransient: true };
 
-export const queryClient = new QueryClient({
+const UNKNOWN_OUTCOME_CODES = ['timeout', 'network_error', 'service_unavailable'];
+
+export const queryClient: QueryClient = new QueryClient({
+  mutationCache: new MutationCache({
+    // A write without a response may have been applied, so the screen must show the server's state.
+    onError(error) {
+      if (UNKNOWN_OUTCOME_CODES.includes(getErrorCode(error) ?? ''))
+        void queryClient.invalidateQueries();
+    },
+  }),
   defaultOptions: {
     queries: {
       staleTime: 30_000,

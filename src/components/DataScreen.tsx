@@ -4,7 +4,7 @@ import { queryClient } from '@/api/queryClient';
 import { Screen, showToast, type ScreenProps } from '@/ui';
 import { OfflineBanner } from './OfflineBanner';
 
-export async function refreshActiveQueries(): Promise<void> {
+async function refreshActiveQueries(): Promise<void> {
   if (!onlineManager.isOnline()) return;
   try {
     await queryClient.invalidateQueries(undefined, { throwOnError: true });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '@/api';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { Button, requestConfirmation, showToast } from '@/ui';
+import { IconButton, requestConfirmation, showToast } from '@/ui';
 
 interface DeleteEntryButtonProps {
   label: string;
@@ -16,6 +16,7 @@ interface DeleteEntryButtonProps {
   onDeleted: () => void;
 }
 
+/** For the `actions` of a form's header. */
 export function DeleteEntryButton(props: DeleteEntryButtonProps) {
   const { label, name, message, onDelete, onDeleted } = props;
   const { t } = useTranslation();
@@ -37,8 +38,8 @@ export function DeleteEntryButton(props: DeleteEntryButtonProps) {
   }
 
   return (
-    <Button
-      variant="destructive"
+    <IconButton
+      color="error"
       icon={TrashIcon}
       label={label}
       onPress={confirmAndDelete}

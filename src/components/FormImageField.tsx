@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { pickSquareImage } from '@/lib/squareImage';
 import { createStylesHook, radii, spacing } from '@/theme';
 import { Button, Icon, Text, useAnnouncement } from '@/ui';
@@ -71,9 +71,9 @@ export function FormImageField({ field, label, hint, placeholder }: FormImageFie
 
   return (
     <View role="group" aria-label={label} style={styles.row}>
-      <View style={[styles.tile, !!field.uri && styles.imageTile]}>
+      <View style={styles.tile}>
         {field.uri ? (
-          <Image source={field.uri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
+          <Image source={field.uri} accessibilityLabel={label} style={styles.image} />
         ) : (
           (placeholder ?? <Icon source={ImageIcon} size={32} color="primaryText" isFilled />)
         )}
@@ -122,7 +122,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: IMAGE_FIELD_SIZE * LOGO_RADIUS_RATIO,
     backgroundColor: colors.primaryContainer,
   },
-  imageTile: { borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.toggleThumb },
+  image: { position: 'absolute', inset: 0, backgroundColor: colors.toggleThumb },
   texts: { flex: 1, gap: 2 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 6, gap: 2 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

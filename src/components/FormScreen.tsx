@@ -7,9 +7,11 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { describeError, getProblem } from '@/api';
 import { navigateBack } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/useIsOnline';
+import { spacing } from '@/theme';
 import {
   Button,
   ButtonRow,
@@ -29,6 +31,9 @@ interface FormScreenProps<Values extends FieldValues> extends ScreenProps {
   /** Runs after a save; by default the screen closes. */
   onSaved?: () => void;
   saveLabel?: string;
+  /** The heading of the notice after a failed save. */
+  failureTitle?: string;
+  cancelLabel?: string;
   /** The toast after a save; null shows none. */
   savedMessage?: string | null;
   /** Closes the screen without asking, such as after the edited row was deleted. */
@@ -50,19 +55,23 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const {
     saveLabel = t('common.save'),
     savedMessage = t('common.saved'),
+    failureTitle = t('common.notSaved'),
+    cancelLabel = t('common.cancel'),
+    children,
     ...screenProps
   } = otherProps;
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const isOnline = useIsOnline();
   const [saveError, setSaveError] = useState<string>();
   const [isSaved, setIsSaved] = useState(false);
-  useLeaveConfirmation(isDirty && !isSaved && !shouldClose);
+  const isClosing = isSaved || shouldClose;
+  useLeaveConfirmation(isDirty && !isClosing, isSubmitting && !isClosing);
 
   // An effect, so that the leave confirmation is off before the screen closes.
   const closeScreen = useEffectEvent(() => (isSaved ? onSaved() : navigateBack()));
   useEffect(() => {
-    if (isSaved || shouldClose) closeScreen();
-  }, [isSaved, shouldClose]);
+    if (isClosing) closeScreen();
+  }, [isClosing]);
 
   function showSaveError(error: unknown) {
     const fieldNames = Object.keys(form.getValues()) as Path<Values>[];
@@ -75,6 +84,8 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   }
 
   async function saveValues(values: Values) {
+    // The form closes after the save, so nothing may be entered during it.
+    Keyboard.dismiss();
     setSaveError(undefined);
     try {
       await onSave(values);
@@ -93,9 +104,14 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
         banner={<OfflineBanner cachedAt={cachedAt} />}
         footer={
           <>
-            {saveError && <Notice tone="error" message={saveError} />}
+            {saveError && <Notice tone="error" title={failureTitle} message={saveError} />}
             <ButtonRow>
-              <Button variant="tonal" label={t('common.cancel')} onPress={navigateBack} />
+              <Button
+                variant="tonal"
+                label={cancelLabel}
+                onPress={navigateBack}
+                isDisabled={isSubmitting}
+              />
               <Button
                 label={saveLabel}
                 onPress={form.handleSubmit(saveValues)}
@@ -105,7 +121,14 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
             </ButtonRow>
           </>
         }
-      />
+      >
+        <View style={[styles.fields, isSubmitting && styles.lockedFields]}>{children}</View>
+      </Screen>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: spacing.cardGap },
+  lockedFields: { pointerEvents: 'none' },
+});

@@ -12,10 +12,13 @@ export function confirmLeaving(): Promise<boolean> {
   });
 }
 
-/** While `hasChanges`, leaving by button, swipe or Android back asks first. */
-export function useLeaveConfirmation(hasChanges: boolean): void {
+/**
+ * While `hasChanges`, leaving by button, swipe or Android back asks first. While `isSaving`, the
+ * screen stays until the outcome is known.
+ */
+export function useLeaveConfirmation(hasChanges: boolean, isSaving = false): void {
   const navigation = useNavigation();
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (await confirmLeaving()) navigation.dispatch(data.action);
+  usePreventRemove(hasChanges || isSaving, async ({ data }) => {
+    if (!isSaving && (await confirmLeaving())) navigation.dispatch(data.action);
   });
 }

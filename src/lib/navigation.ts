@@ -1,4 +1,8 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+
+export function useProfileId(): string {
+  return useLocalSearchParams<{ profileId: string }>().profileId;
+}
 
 /** A screen opened by a deep link has no previous screen, and returns to the profile list. */
 export function navigateBack(): void {

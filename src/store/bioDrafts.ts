@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import type { Profile } from '@/api';
+import { textRules, type Profile } from '@/api';
 import { normalizeText } from '@/lib/text';
+import { reportError } from '@/services/errorReporter';
 
 /** Unsaved bio text. This is a stored format: a change needs a new key version and a migration. */
 export interface BioDraft {
@@ -34,15 +35,22 @@ async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+/** A corrupt entry is reported and skipped, so that it cannot block the start of the app. */
+function parseDraft(json: string | null): BioDraft | undefined {
+  try {
+    return json ? JSON.parse(json) : undefined;
+  } catch (error) {
+    reportError(error);
+    return undefined;
+  }
+}
+
 export async function loadBioDrafts(accountId: string): Promise<void> {
   const keyPrefix = buildKeyPrefix(accountId);
   const keys = await listKeys(keyPrefix);
   const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
   const draftsByProfileId = Object.fromEntries(
-    entries.map(([key, json]) => [
-      key.slice(keyPrefix.length),
-      json ? JSON.parse(json) : undefined,
-    ]),
+    entries.map(([key, json]) => [key.slice(keyPrefix.length), parseDraft(json)]),
   );
   useBioDraftStore.setState({ accountId, draftsByProfileId });
 }
@@ -71,7 +79,7 @@ export function storeBioDraft(profileId: string, draft: BioDraft | undefined): v
 
 export function hasBioDraft(profile: Profile, state = useBioDraftStore.getState()): boolean {
   const draft = state.draftsByProfileId[profile.id];
-  return !!draft && normalizeText(draft.text, { multiline: true }) !== profile.bio;
+  return !!draft && normalizeText(draft.text, textRules.bio) !== profile.bio;
 }
 
 export function useHasBioDraft(profile: Profile): boolean {

@@ -40,7 +40,8 @@ function clearAccountQueries(): void {
 
 /** Reads the stored session without the network, so that the app also starts offline. */
 export async function restoreSession(): Promise<void> {
-  const session = await getServices().sessionStore.read();
+  // An unreadable token, as after a keystore reset, leads to Email entry; the drafts stay.
+  const session = (await getServices().sessionStore.read().catch(reportError)) ?? null;
   if (session) await loadBioDrafts(session.accountId);
   useSessionStore.setState({ isRestored: true, session });
 }

@@ -176,6 +176,16 @@ describe('a draft', () => {
     expect(getField().props.value).toBe('Closed\n🥐 ');
   });
 
+  test('that is corrupt does not block the start', async () => {
+    const app = createTestApp();
+    const profile = app.addProfile({ bio: 'Fresh bread' });
+    await AsyncStorage.setItem(`bioDraft:v1:${profile.ownerId}:${profile.id}`, '{"text":');
+
+    await app.launch(`/profiles/${profile.id}/bio`);
+
+    expect(getField()).toHaveDisplayValue('Fresh bread');
+  });
+
   test('is not sent on reconnecting, which enables Save', async () => {
     const { app } = await openEditor();
     await app.setSwitches({ isOffline: true });

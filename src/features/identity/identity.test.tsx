@@ -53,6 +53,32 @@ test('a failed save keeps the form filled and shows the message', async () => {
   expect(screen.getByText(/took too long/)).toBeOnTheScreen();
 });
 
+test('a field that is reverted after a timeout is sent again', async () => {
+  const { app } = await openIdentity();
+  const restoreRequests = app.failRequests(/PATCH/, 'ETIMEDOUT');
+  await enterText('Tagline', 'Baked daily');
+  await pressButton('Save');
+  restoreRequests();
+
+  await enterText('Tagline', '');
+  await pressButton('Save');
+
+  expect(app.listRequests(/PATCH/).at(-1).body).toEqual({ tagline: '' });
+});
+
+test('Back during a save waits for it, and closes only the form', async () => {
+  const { app, profile } = await openIdentity();
+  const releaseResponses = app.delayResponses(/PATCH/);
+  await enterText('Tagline', 'Baked daily');
+  await pressButton('Save');
+
+  await pressButton('Back');
+  await releaseResponses();
+
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  expect(app.getPathname()).toBe(`/profiles/${profile.id}`);
+});
+
 test('leaving a changed form asks first', async () => {
   const { app, profile } = await openIdentity();
   await enterText('Tagline', 'Baked daily');

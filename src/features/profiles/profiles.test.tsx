@@ -127,6 +127,17 @@ describe('the dashboard', () => {
     expect(screen.getByText(/Couldn't reach Awning/)).toBeOnTheScreen();
   });
 
+  test('a publish that timed out but was applied shows as published', async () => {
+    const { app, profile } = await openDashboard({ status: 'draft' });
+    app.failRequests(/PATCH/, 'ETIMEDOUT');
+    profile.status = 'live';
+
+    await togglePublished();
+    await advanceTime();
+
+    expect(screen.getByRole('switch', { name: 'Published' })).toBeChecked();
+  });
+
   test('publishing without a display name leads to that field', async () => {
     const { app, profile } = await openDashboard({ status: 'draft', displayName: '' });
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, useColors } from '@/theme';
-import { AwningStripes, Card, IconCircle, Text, type IconComponent } from '@/ui';
+import { spacing } from '@/theme';
+import { Card, IconCircle, Text, type IconComponent } from '@/ui';
 
 interface IdentityHeroProps {
   icon: IconComponent;
@@ -9,15 +9,8 @@ interface IdentityHeroProps {
 }
 
 export function IdentityHero({ icon, caption, name }: IdentityHeroProps) {
-  const colors = useColors();
   return (
-    <Card isHero isFlush>
-      <AwningStripes
-        height={34}
-        stripeCount={11}
-        color={colors.heroStripe}
-        alternateColor={colors.heroStripeAlternate}
-      />
+    <Card isHero>
       <View style={styles.content}>
         <IconCircle icon={icon} size={52} />
         <View accessible style={styles.texts}>

@@ -1,7 +1,6 @@
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { useTranslation } from 'react-i18next';
-import { useProfileId } from '@/api/profileCache';
-import { navigateToProfile } from '@/lib/navigation';
+import { navigateToProfile, useProfileId } from '@/lib/navigation';
 import { IconButton } from '@/ui';
 
 export function AppearanceButton() {

@@ -28,7 +28,7 @@ const levelColors = {
   over: { text: 'error', ring: 'error' },
 } as const;
 
-export function getCounterLevel({ graphemeCount, violation }: TextMeasurement) {
+function getCounterLevel({ graphemeCount, violation }: TextMeasurement) {
   if (violation) return 'over';
   return graphemeCount >= WARNING_THRESHOLD ? 'near' : 'normal';
 }

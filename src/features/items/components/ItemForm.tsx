@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deleteItemImage, uploadItemImage, type Currency, type Item } from '@/api';
-import { useProfileId } from '@/api/profileCache';
 import { DeleteEntryButton } from '@/components/DeleteEntryButton';
 import { FormImageField } from '@/components/FormImageField';
 import { FormScreen } from '@/components/FormScreen';
 import { useImageField } from '@/components/useImageField';
+import { useProfileId } from '@/lib/navigation';
 import { Card, ListGroup, Notice, ToggleRow } from '@/ui';
 import { itemList } from '../api/itemList';
 import { convertValuesToFields, pickChangedFields, type ItemFormValues } from '../formValues';
@@ -62,6 +62,17 @@ export function ItemForm({ title, item, defaultValues, currencies, cachedAt }: I
       onSave={saveItem}
       saveLabel={imageField.hasUploadFailed ? t('common.retry') : undefined}
       shouldClose={isDeleted}
+      actions={
+        item && (
+          <DeleteEntryButton
+            label={t('items.delete')}
+            name={item.name}
+            message={t('items.deleteMessage')}
+            onDelete={() => itemList.deleteEntry(item)}
+            onDeleted={() => setIsDeleted(true)}
+          />
+        )
+      }
     >
       {imageField.hasUploadFailed && <Notice message={t('items.savedWithoutImage')} />}
       <Card>
@@ -77,15 +88,6 @@ export function ItemForm({ title, item, defaultValues, currencies, cachedAt }: I
           onChange={visibleField.onChange}
         />
       </ListGroup>
-      {item && (
-        <DeleteEntryButton
-          label={t('items.delete')}
-          name={item.name}
-          message={t('items.deleteMessage')}
-          onDelete={() => itemList.deleteEntry(item)}
-          onDeleted={() => setIsDeleted(true)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useProfileId } from '@/api/profileCache';
 import { QueryGate } from '@/components/QueryGate';
+import { useProfileId } from '@/lib/navigation';
 import { SkeletonFields } from '@/ui';
 import { useCurrenciesQuery } from '../api/currencies';
 import { itemList } from '../api/itemList';

@@ -32,15 +32,17 @@ function EditLinkForm({ link, cachedAt }: { link: Link; cachedAt: number }) {
       cachedAt={cachedAt}
       shouldClose={isDeleted}
       onSave={saveLink}
+      actions={
+        <DeleteEntryButton
+          label={t('links.delete')}
+          name={link.title}
+          message={t('links.deleteMessage')}
+          onDelete={() => linkList.deleteEntry(link)}
+          onDeleted={() => setIsDeleted(true)}
+        />
+      }
     >
       <LinkFields form={form} />
-      <DeleteEntryButton
-        label={t('links.delete')}
-        name={link.title}
-        message={t('links.deleteMessage')}
-        onDelete={() => linkList.deleteEntry(link)}
-        onDeleted={() => setIsDeleted(true)}
-      />
     </FormScreen>
   );
 }

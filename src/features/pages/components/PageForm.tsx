@@ -61,6 +61,17 @@ export function PageForm({ profile, page }: { profile: Profile; page?: Page }) {
       cachedAt={page && query.dataUpdatedAt}
       savedMessage={page ? undefined : t('pages.added')}
       shouldClose={isDeleted}
+      actions={
+        page && (
+          <DeleteEntryButton
+            label={t('pages.delete')}
+            name={page.title}
+            message={t('pages.deleteMessage')}
+            onDelete={() => pageList.deleteEntry(page)}
+            onDeleted={() => setIsDeleted(true)}
+          />
+        )
+      }
       onSave={savePage}
     >
       <Card>
@@ -93,15 +104,6 @@ export function PageForm({ profile, page }: { profile: Profile; page?: Page }) {
           maxHeight={BODY_MAX_HEIGHT}
         />
       </Card>
-      {page && (
-        <DeleteEntryButton
-          label={t('pages.delete')}
-          name={page.title}
-          message={t('pages.deleteMessage')}
-          onDelete={() => pageList.deleteEntry(page)}
-          onDeleted={() => setIsDeleted(true)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Location } from '@/api';
-import { useProfileId } from '@/api/profileCache';
 import { useLeaveConfirmation } from '@/components/confirmLeaving';
 import { DataScreen } from '@/components/DataScreen';
 import { QueryGate } from '@/components/QueryGate';
+import { useProfileId } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/useIsOnline';
 import {
   Button,

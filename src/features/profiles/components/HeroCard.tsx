@@ -7,7 +7,7 @@ import { usePublishing } from '@/components/usePublishing';
 import { getProfileName, removeUrlScheme } from '@/lib/profiles';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { createStylesHook, sizes, spacing, useColors } from '@/theme';
-import { AwningStripes, Card, Text, ToggleTrack, Touchable } from '@/ui';
+import { Card, Text, ToggleTrack, Touchable } from '@/ui';
 
 const LOGO_SIZE = 60;
 
@@ -19,17 +19,16 @@ export function HeroCard({ profile, action }: { profile: Profile; action: ReactN
   const { setIsPublished, pendingStatus } = usePublishing(profile);
   const isPublished = (pendingStatus ?? profile.status) === 'live';
   return (
-    <Card isHero isFlush>
-      <AwningStripes
-        height={34}
-        stripeCount={11}
-        color={colors.heroStripe}
-        alternateColor={colors.heroStripeAlternate}
-      />
+    <Card isHero>
       <View style={styles.content}>
         <View style={styles.identity}>
           <View style={styles.logoRing}>
-            <ProfileLogo profile={profile} size={LOGO_SIZE} />
+            <ProfileLogo
+              profile={profile}
+              size={LOGO_SIZE}
+              fillColor={colors.onHero}
+              initialColor={profile.accent}
+            />
           </View>
           <View style={styles.names}>
             <Text role="heading" variant="title" color="onHero" align="left" numberOfLines={3}>
@@ -49,9 +48,7 @@ export function HeroCard({ profile, action }: { profile: Profile; action: ReactN
             onPress={() => setIsPublished(!isPublished)}
             style={styles.publishSwitch}
           >
-            <View style={!isOnline && styles.disabled}>
-              <ToggleTrack isOn={isPublished} offColor="heroTrack" />
-            </View>
+            <ToggleTrack isOn={isPublished} isDisabled={!isOnline} offColor="heroTrack" />
             <Text variant="headline" color="onHero">
               {t(isPublished ? 'profiles.dashboard.published' : 'profiles.dashboard.unpublished')}
             </Text>
@@ -85,5 +82,4 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 10,
   },
-  disabled: { opacity: 0.5 },
 }));
