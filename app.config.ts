@@ -1,9 +1,13 @@
 import type { ConfigContext } from 'expo/config';
+import { parseEnvironment } from './src/config/env.ts';
 
 const ACCESS_GROUP_PATTERN = /^[A-Z0-9]{10}\.[\w.-]+$/;
 
 /** Adds the keychain entitlement of one-tap sign-in to app.json. */
 export default function createConfig({ config }: ConfigContext) {
+  // Fails a release build that could not start, instead of its first launch.
+  if (process.env.NODE_ENV === 'production') parseEnvironment(process.env);
+
   const sharedGroup = process.env.EXPO_PUBLIC_KEYCHAIN_ACCESS_GROUP;
   if (!sharedGroup) return config;
 

@@ -4,8 +4,6 @@ import { parseEnvironment } from '@/config/env';
 import { initializeApp } from '@/initializeApp';
 import { nativeServices } from '@/services/native';
 import { initializeCrashReports } from '@/services/native/crashReports';
-import { deleteTemporaryImages } from '@/services/native/temporaryImages';
-import { subscribeToSessionEnd } from '@/store/session';
 
 // Expo inlines only literal `process.env.EXPO_PUBLIC_*` expressions.
 const environment = parseEnvironment({
@@ -15,5 +13,4 @@ const environment = parseEnvironment({
 
 initializeCrashReports(environment.sentryDsn);
 initializeApp(nativeServices, { baseUrl: environment.apiUrl });
-subscribeToSessionEnd(deleteTemporaryImages);
 registerRootComponent(AppRoot);

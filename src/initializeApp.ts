@@ -4,7 +4,7 @@ import { getAccountOptions } from '@/api';
 import { configureApiClient, type ApiConnection } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { provideServices, type PlatformServices } from '@/services';
-import { endSession, useSessionStore } from '@/store/session';
+import { endSession, subscribeToSessionEnd, useSessionStore } from '@/store/session';
 
 /** Each entry point calls this once, before it renders `AppRoot`. */
 export function initializeApp(services: PlatformServices, apiConnection: ApiConnection): void {
@@ -14,6 +14,7 @@ export function initializeApp(services: PlatformServices, apiConnection: ApiConn
     onTokenRejected: () => void endSession(),
     onDeletionPending: () => void queryClient.invalidateQueries(getAccountOptions()),
   });
+  subscribeToSessionEnd(services.deleteTemporaryImages);
   onlineManager.setEventListener(services.subscribeToConnectivity);
   focusManager.setEventListener((setIsFocused) => {
     const subscription = AppState.addEventListener('change', (state) =>

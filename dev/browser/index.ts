@@ -36,6 +36,9 @@ export const browserServices: PlatformServices = {
     anchor.click();
   },
 
+  // A browser holds picked images in memory only.
+  deleteTemporaryImages() {},
+
   async createImageFormData(uri) {
     const formData = new FormData();
     formData.append('file', await (await fetch(uri)).blob(), 'image');

@@ -19,7 +19,8 @@ async function openRoute(page, { pattern, isSignedOut }) {
   await openApp(page, owner, fillRoutePattern(pattern, params));
 }
 
-for (const route of appRoutes) {
+// Code entry needs a requested code; auth.spec.ts captures its states.
+for (const route of appRoutes.filter(({ pattern }) => pattern !== '/code')) {
   test(`${route.name}: with data, then offline`, async ({ page }) => {
     await openRoute(page, route);
     await page.waitForLoadState('networkidle');

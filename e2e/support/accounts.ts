@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import axios, { type AxiosInstance } from 'axios';
 
-export const DEMO_EMAIL = 'demo@awning.example';
+const DEMO_EMAIL = 'demo@awning.example';
 
 export const createUniqueName = (prefix: string) => `${prefix}-${randomBytes(4).toString('hex')}`;
 export const createUniqueEmail = () => `${createUniqueName('owner')}@bakery.example`;

@@ -3,7 +3,7 @@ import axios, { type AxiosInstance, type CreateAxiosDefaults } from 'axios';
 import { createFakeApi, FAKE_API_URL } from '../../dev/fakeApi';
 import { createUniqueEmail, createUniqueIpAddress, readLatestCode } from './accounts';
 
-export interface Backend {
+interface Backend {
   /** A client without a token. Clients return error responses instead of throwing. */
   api: AxiosInstance;
   createClient(token: string): AxiosInstance;

@@ -1,4 +1,4 @@
-export interface Environment {
+interface Environment {
   apiUrl: string;
   sentryDsn: string | undefined;
 }

@@ -25,9 +25,8 @@ export interface DateTimePickerProps {
 }
 
 export interface HtmlViewProps {
+  /** Its URLs must be absolute. Links open in the system browser. */
   html: string;
-  /** Resolves the relative URLs of `html`. Links open in the system browser. */
-  baseUrl?: string;
   label: string;
 }
 
@@ -41,6 +40,8 @@ export interface PlatformServices {
   HtmlView: ComponentType<HtmlViewProps>;
   shareUrl(url: string): Promise<void>;
   sharePng(base64: string, fileName: string): Promise<void>;
+  /** Deletes the files that picking, resizing and sharing images leave behind. */
+  deleteTemporaryImages(): void;
   /** Builds a multipart body whose `file` field is the local image at `uri`. */
   createImageFormData(uri: string, mimeType: string): Promise<FormData>;
 }

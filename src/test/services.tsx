@@ -19,6 +19,7 @@ export function createTestServices(fakeApi) {
     HtmlView: (props) => <View testID="html-view" {...props} />,
     shareUrl: jest.fn(async () => {}),
     sharePng: jest.fn(async () => {}),
+    deleteTemporaryImages: jest.fn(),
     createImageFormData: jest.fn(async (uri) => ({ uri })),
   };
 }

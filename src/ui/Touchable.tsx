@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated from 'react-native-reanimated';
 import { useTransitionStyle } from './useTransitionStyle';
 
-export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** If this returns a promise, further presses are ignored until it settles. */
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;

@@ -13,12 +13,12 @@ beforeEach(() => Linking.openURL.mockReset().mockResolvedValue(true));
 
 /** Returns whether the web view may load `url` itself. */
 async function requestNavigation(url, navigationType = linkNavigationType) {
-  await render(<HtmlView html="<p>Bread</p>" baseUrl="https://awning.example" label="Page" />);
+  await render(<HtmlView html="<p>Bread</p>" label="Page" />);
   return screen.getByLabelText('Page').props.onShouldStartLoadWithRequest({ url, navigationType });
 }
 
-testOnIos('the initial load is allowed although WebKit normalizes its URL', async () => {
-  expect(await requestNavigation('https://awning.example/', 'other')).toBe(true);
+testOnIos('the initial load is allowed', async () => {
+  expect(await requestNavigation('about:blank', 'other')).toBe(true);
 });
 
 test.each(['https://bakery.example/menu', 'https://awning.example'])(

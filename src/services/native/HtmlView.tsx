@@ -5,14 +5,16 @@ import { useColors } from '@/theme';
 import { showToast } from '@/ui';
 import type { HtmlViewProps } from '../types';
 
-export function HtmlView({ html, baseUrl = 'about:blank', label }: HtmlViewProps) {
+const BASE_URL = 'about:blank';
+
+export function HtmlView({ html, label }: HtmlViewProps) {
   const { t } = useTranslation();
   const colors = useColors();
 
   function handleNavigation({ url, navigationType }: WebViewNavigation): boolean {
     // Android asks only about followed links, and reports each of them as 'other'.
     const isInitialLoad = Platform.OS === 'ios' && navigationType === 'other';
-    if (isInitialLoad || url.startsWith(`${baseUrl}#`)) return true;
+    if (isInitialLoad || url.startsWith(`${BASE_URL}#`)) return true;
     Linking.openURL(url).catch(() => showToast(t('sharing.openLinkFailed'), 'error'));
     return false;
   }
@@ -20,7 +22,7 @@ export function HtmlView({ html, baseUrl = 'about:blank', label }: HtmlViewProps
   return (
     <WebView
       aria-label={label}
-      source={{ html, baseUrl }}
+      source={{ html, baseUrl: BASE_URL }}
       originWhitelist={['*']}
       javaScriptEnabled={false}
       setSupportMultipleWindows={false}

@@ -6,6 +6,7 @@ import { HtmlView } from './HtmlView';
 import { createImageFormData } from './imageFormData';
 import { createSecretStore } from './secretStore';
 import { sharePng, shareUrl } from './sharing';
+import { deleteTemporaryImages } from './temporaryImages';
 
 export const nativeServices: PlatformServices = {
   sessionStore: createSecretStore('session'),
@@ -15,5 +16,6 @@ export const nativeServices: PlatformServices = {
   HtmlView,
   shareUrl,
   sharePng,
+  deleteTemporaryImages,
   createImageFormData,
 };
