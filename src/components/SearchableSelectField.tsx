@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ComponentProps } from 'react';
 import { Keyboard } from 'react-native';
+import { i18n } from '@/i18n';
 import { SearchableList, SelectField, Sheet, SkeletonRows, type SearchableOption } from '@/ui';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
@@ -18,14 +19,22 @@ interface SearchableSelectFieldProps extends Omit<
   suggestedValue?: string | null;
 }
 
+function groupOptions(options: SearchableOption[], suggestedValues: (string | null | undefined)[]) {
+  const suggestedOptions = options.filter(({ value }) => suggestedValues.includes(value));
+  if (suggestedOptions.length === 0) return options;
+  const otherOptions = options.filter(({ value }) => !suggestedValues.includes(value));
+  return [
+    ...suggestedOptions.map((option) => ({ ...option, section: i18n.t('lists.suggested') })),
+    ...otherOptions.map((option) => ({ ...option, section: i18n.t('lists.all') })),
+  ];
+}
+
 /** A field that opens a searchable list of options from the server in a full-height sheet. */
 export function SearchableSelectField(props: SearchableSelectFieldProps) {
   const { searchLabel, optionsQuery, value, onChange, ...otherProps } = props;
   const { displayValue, suggestedValue, ...fieldProps } = otherProps;
   const [isOpen, setIsOpen] = useState(false);
   const options = optionsQuery.data;
-  const isListedFirst = (option: SearchableOption) =>
-    option.value === value || option.value === suggestedValue;
   return (
     <>
       <SelectField
@@ -37,10 +46,7 @@ export function SearchableSelectField(props: SearchableSelectFieldProps) {
         {options ? (
           <SearchableList
             searchLabel={searchLabel}
-            options={[
-              ...options.filter(isListedFirst),
-              ...options.filter((option) => !isListedFirst(option)),
-            ]}
+            options={groupOptions(options, [value, suggestedValue])}
             selectedValue={value}
             onSelect={(selectedValue) => {
               Keyboard.dismiss();

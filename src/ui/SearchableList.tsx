@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { matchesSearch } from '@/lib/search';
-import { spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 import { ChoiceRow } from './ChoiceRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,6 +15,10 @@ export interface SearchableOption {
   value: string;
   title: string;
   subtitle?: string;
+  /** Consecutive options with the same `section` are listed under it as a heading. */
+  section?: string;
+  /** Searchable text that the row does not show. */
+  keywords?: string;
 }
 
 interface SearchableListProps {
@@ -24,8 +28,11 @@ interface SearchableListProps {
   onSelect: (value: string) => void;
 }
 
-function Separator() {
-  return <Divider bold style={styles.separator} />;
+function buildRows(options: SearchableOption[]) {
+  return options.map((option, index) => ({
+    ...option,
+    heading: option.section === options[index - 1]?.section ? undefined : option.section,
+  }));
 }
 
 /** A single choice from a long list. Fills its parent: a full-height sheet or a card. */
@@ -36,9 +43,10 @@ export function SearchableList({
   onSelect,
 }: SearchableListProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
-  const matchingOptions = options.filter(({ title, subtitle = '' }) =>
-    matchesSearch(`${title} ${subtitle}`, searchText),
+  const matchingOptions = options.filter(({ title, subtitle = '', keywords = '' }) =>
+    matchesSearch(`${title} ${subtitle} ${keywords}`, searchText),
   );
   return (
     <View style={styles.container}>
@@ -58,20 +66,27 @@ export function SearchableList({
       <FlashList
         // A new search starts at the top of its results.
         key={searchText}
-        data={matchingOptions}
+        data={buildRows(matchingOptions)}
         extraData={selectedValue}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        renderItem={({ item: { value, title, subtitle } }) => (
-          <ChoiceRow
-            title={title}
-            subtitle={subtitle}
-            isSelected={value === selectedValue}
-            onSelect={() => onSelect(value)}
-          />
+        renderItem={({ item: { value, title, subtitle, heading }, index }) => (
+          <>
+            {heading && (
+              <Text role="heading" variant="captionStrong" color="textMuted" style={styles.heading}>
+                {heading}
+              </Text>
+            )}
+            {!heading && index > 0 && <Divider bold style={styles.separator} />}
+            <ChoiceRow
+              title={title}
+              subtitle={subtitle}
+              isSelected={value === selectedValue}
+              onSelect={() => onSelect(value)}
+            />
+          </>
         )}
-        ItemSeparatorComponent={Separator}
         ListEmptyComponent={
           <Text variant="secondary" color="textMuted" align="center" style={styles.empty}>
             {t('common.noMatches')}
@@ -82,9 +97,14 @@ export function SearchableList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   container: { flex: 1 },
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  heading: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+    backgroundColor: colors.background,
+  },
   separator: { marginLeft: spacing.lg },
   empty: { padding: spacing.xxl },
-});
+}));

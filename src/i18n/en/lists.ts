@@ -1,4 +1,6 @@
 export const lists = {
+  suggested: 'Suggested',
+  all: 'All',
   moveUp: 'Move up',
   moveDown: 'Move down',
   moved: 'Moved to position {{position}} of {{total}}',
