@@ -1,5 +1,6 @@
+import type { Page } from '@playwright/test';
 import { createOwner, createProfile, createSession, createUniqueName } from '../support/accounts';
-import { failRequests, getButton, getField, openApp, test } from '../support/app';
+import { failRequests, getButton, getField, openApp, stallRequests, test } from '../support/app';
 import { captureScreen } from '../support/capture';
 
 test('wizard', async ({ page }) => {
@@ -21,7 +22,7 @@ test('wizard', async ({ page }) => {
   await captureScreen(page, 'profiles-new/type');
 
   await getButton(page, 'Next').click();
-  await page.getByRole('radio', { name: /^Bakery/ }).click();
+  await page.getByRole('radio', { name: /^Ceramics/ }).click();
   await captureScreen(page, 'profiles-new/category');
 
   await getField(page, 'Search categories').fill('zeppelin');
@@ -34,6 +35,35 @@ test('wizard', async ({ page }) => {
   await page.getByRole('switch').click();
   await getField(page, 'Display name').waitFor();
   await captureScreen(page, 'profiles-identity/publish');
+});
+
+test('failed handle check', async ({ page }) => {
+  await failRequests(page, '**/handles/**');
+  await openApp(page, await createSession(), '/profiles/new');
+  await getField(page, 'Handle').fill('clay-club');
+  await page.getByText('Awning is unavailable').waitFor();
+  await captureScreen(page, 'profiles-new/handle-check-failed');
+});
+
+async function openCategoryStep(page: Page) {
+  await openApp(page, await createSession(), '/profiles/new');
+  await getField(page, 'Handle').fill(createUniqueName('clay-club'));
+  await getButton(page, 'Next').click();
+  await page.getByRole('radio', { name: /^Creator/ }).click();
+  await getButton(page, 'Next').click();
+}
+
+test('categories loading', async ({ page }) => {
+  await stallRequests(page, '**/api/v1/categories');
+  await openCategoryStep(page);
+  await captureScreen(page, 'profiles-new/category-loading');
+});
+
+test('categories failing', async ({ page }) => {
+  await failRequests(page, '**/api/v1/categories');
+  await openCategoryStep(page);
+  await page.getByText("Couldn't load this").waitFor();
+  await captureScreen(page, 'profiles-new/category-error');
 });
 
 test('longest text', async ({ page }) => {

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { queryClient } from '@/api/queryClient';
 import { advanceTime, createTestApp, enterText, getButton, pressButton } from '@/test/testApp';
 import { formatHandleInput, parseHandle } from './handle';
 
@@ -56,6 +58,34 @@ describe('the wizard', () => {
 
     expect(screen.getByText(/This handle is reserved/)).toBeOnTheScreen();
     expect(getButton('Next')).toBeDisabled();
+  });
+
+  test('a rejected handle is not shown as the address', async () => {
+    await openWizard();
+    await enterHandle('clay-club');
+
+    await enterHandle('admin');
+
+    expect(screen.queryByText('awning.example/admin')).not.toBeOnTheScreen();
+  });
+
+  test('a search by parent category lists its children under its heading', async () => {
+    await openWizard();
+    await completeSteps();
+
+    await enterText('Search categories', 'food');
+
+    expect(screen.getByRole('heading', { name: 'Food & drink' })).toBeOnTheScreen();
+    expect(screen.getAllByRole('radio', { name: /Bakery|Café/ })).toHaveLength(2);
+  });
+
+  test('the selected category stays visible when the search excludes it', async () => {
+    await openWizard();
+    await completeSteps();
+
+    await enterText('Search categories', 'zeppelin');
+
+    expect(screen.getByText('Selected: Ceramics & pottery')).toBeOnTheScreen();
   });
 
   test('Finish creates a draft and opens its dashboard', async () => {
@@ -150,11 +180,51 @@ describe('the dashboard', () => {
     const { app } = await openDashboard();
     await pressButton('More options');
     await pressButton(/^Delete profile/);
-    expect(screen.getByText('Delete Rye & Ember?')).toBeOnTheScreen();
+    expect(screen.getByText(/“Rye & Ember” at .* will be deleted/)).toBeOnTheScreen();
     expect(app.state.profiles).toHaveLength(1);
 
     await pressButton('Delete');
 
     expect(await screen.findByText('No profiles yet')).toBeOnTheScreen();
+  });
+
+  async function confirmDeletion() {
+    await pressButton('More options');
+    await pressButton(/^Delete profile/);
+    await pressButton('Delete');
+  }
+
+  test("deleting removes the profile's queries from the cache", async () => {
+    const { profile } = await openDashboard();
+
+    await confirmDeletion();
+    await advanceTime(1000);
+
+    const queryHashes = queryClient
+      .getQueryCache()
+      .getAll()
+      .map(({ queryHash }) => queryHash);
+    expect(queryHashes.join()).not.toContain(profile.id);
+  });
+
+  test('the options button is busy during the deletion', async () => {
+    const { app } = await openDashboard();
+    app.delayResponses(/DELETE/);
+
+    await confirmDeletion();
+
+    expect(getButton('More options')).toBeBusy();
+  });
+
+  test('a deletion that completes late keeps the current screen open', async () => {
+    const { app } = await openDashboard();
+    const releaseResponses = app.delayResponses(/DELETE/);
+    await confirmDeletion();
+    await pressButton('Back');
+    await act(() => router.navigate('/devices'));
+
+    await releaseResponses();
+
+    expect(app.getPathname()).toBe('/devices');
   });
 });

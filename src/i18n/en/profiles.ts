@@ -26,10 +26,11 @@ export const profiles = {
     handleTaken: 'Taken. Try adding your town or trade.',
     handleReserved: 'This handle is reserved. Try another.',
     addressLabel: 'Your address',
-    addressPending: 'Shows here once you type a handle',
+    addressPending: 'Shows here once you choose an available handle',
     typeTitle: 'What describes you best?',
     categoryTitle: 'What do you do?',
     categorySearch: 'Search categories',
+    categorySelected: 'Selected: {{name}}',
   },
   types: {
     individual: { title: 'Individual', description: 'A personal page for you' },
@@ -44,10 +45,10 @@ export const profiles = {
     unpublishedToast: 'Your page is hidden from visitors',
     more: 'More options',
     deleteProfile: 'Delete profile',
-    deleteHint: 'Removes the page and frees its handle',
-    deleteTitle: 'Delete {{name}}?',
+    deleteHint: 'Permanently deletes this page',
+    deleteTitle: 'Delete this profile?',
     deleteMessage:
-      "The page at {{address}} goes offline, and its bio, links, offers and analytics are deleted. This can't be undone.",
+      "“{{name}}” at {{address}} will be deleted, with its bio, links, offers and analytics. This can't be undone.",
     deletedToast: 'Profile deleted',
   },
 } as const;

@@ -34,7 +34,7 @@ export function HandleStep({ handleInput, onChange, onSubmit, handleCheck }: Han
   useAnnouncement(availability?.available ? t('profiles.wizard.handleAvailable') : undefined);
 
   function describeHint() {
-    if (availability?.available) return t('profiles.wizard.handleAvailable');
+    if (availability?.available) return undefined;
     if (query.isFetching) return t('profiles.wizard.handleChecking');
     return t('profiles.wizard.handleRules', lengthLimits);
   }
@@ -67,6 +67,11 @@ export function HandleStep({ handleInput, onChange, onSubmit, handleCheck }: Han
           autoCorrect={false}
           returnKeyType="next"
         />
+        {availability?.available && (
+          <Text variant="captionStrong" color="success" style={styles.available}>
+            {t('profiles.wizard.handleAvailable')}
+          </Text>
+        )}
         {query.isError && (
           <Notice
             tone="error"
@@ -79,7 +84,9 @@ export function HandleStep({ handleInput, onChange, onSubmit, handleCheck }: Han
         <ListRow
           icon={GlobeIcon}
           title={t('profiles.wizard.addressLabel')}
-          subtitle={publicUrl ? removeUrlScheme(publicUrl) : t('profiles.wizard.addressPending')}
+          subtitle={
+            publicUrl && !reason ? removeUrlScheme(publicUrl) : t('profiles.wizard.addressPending')
+          }
           subtitleLineCount={3}
         />
       </ListGroup>
@@ -87,4 +94,8 @@ export function HandleStep({ handleInput, onChange, onSubmit, handleCheck }: Han
   );
 }
 
-const styles = StyleSheet.create({ check: { marginRight: spacing.md } });
+const styles = StyleSheet.create({
+  check: { marginRight: spacing.md },
+  // Takes the position of the field's hint.
+  available: { marginTop: -6, paddingHorizontal: spacing.xs },
+});

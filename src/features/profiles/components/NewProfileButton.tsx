@@ -6,12 +6,12 @@ import { limits, listProfilesOptions } from '@/api';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { Button, showToast } from '@/ui';
 
-/** Hidden while the list is empty, since the empty state has the same action. */
+/** Rendered in every state of the list, so that the tab bar beside it keeps its width. */
 export function NewProfileButton() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const profileCount = useQuery(listProfilesOptions()).data?.length ?? 0;
-  if (profileCount === 0) return null;
+  const { data: profiles } = useQuery(listProfilesOptions());
+  const profileCount = profiles?.length ?? 0;
 
   function openWizard() {
     const limit = limits.profilesPerAccount;
@@ -20,6 +20,13 @@ export function NewProfileButton() {
   }
 
   return (
-    <Button icon={PlusIcon} label={t('profiles.new')} onPress={openWizard} isDisabled={!isOnline} />
+    <Button
+      // The empty state has its own primary button.
+      variant={profileCount === 0 ? 'tonal' : 'primary'}
+      icon={PlusIcon}
+      label={t('profiles.new')}
+      onPress={openWizard}
+      isDisabled={!isOnline || !profiles}
+    />
   );
 }

@@ -3,13 +3,36 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Profile } from '@/api';
-import { ProfileLogo } from '@/components/ProfileLogo';
+import { LOGO_RADIUS_RATIO, ProfileLogo } from '@/components/ProfileLogo';
 import { navigateToProfile } from '@/lib/navigation';
 import { getProfileName } from '@/lib/profiles';
 import { normalizeText } from '@/lib/text';
 import { useHasBioDraft } from '@/store/bioDrafts';
 import { spacing } from '@/theme';
-import { Badge, Button, Card, Text, Touchable } from '@/ui';
+import { Badge, Button, Card, SkeletonBlock, Text, Touchable } from '@/ui';
+
+const LOGO_SIZE = 56;
+
+export function ProfileCardSkeleton() {
+  return (
+    <Card>
+      <View style={styles.header}>
+        <SkeletonBlock
+          width={LOGO_SIZE}
+          height={LOGO_SIZE}
+          radius={LOGO_SIZE * LOGO_RADIUS_RATIO}
+        />
+        <View style={styles.skeletonNames}>
+          <SkeletonBlock width="70%" height={16} />
+          <SkeletonBlock width="50%" height={12} />
+        </View>
+        <SkeletonBlock width={48} height={24} />
+      </View>
+      <SkeletonBlock />
+      <SkeletonBlock width="60%" />
+    </Card>
+  );
+}
 
 export function ProfileCard({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
@@ -24,7 +47,7 @@ export function ProfileCard({ profile }: { profile: Profile }) {
         style={styles.content}
       >
         <View style={styles.header}>
-          <ProfileLogo profile={profile} size={56} />
+          <ProfileLogo profile={profile} size={LOGO_SIZE} />
           <View style={styles.names}>
             <Text variant="headline" align="left" numberOfLines={2}>
               {name}
@@ -59,6 +82,7 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   names: { flex: 1, overflow: 'hidden' },
+  skeletonNames: { flex: 1, gap: spacing.sm },
   bioButton: {
     alignSelf: 'flex-start',
     marginTop: -spacing.md,

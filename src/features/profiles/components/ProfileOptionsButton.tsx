@@ -1,38 +1,42 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteProfile, describeError, ignoreNotFound, type Profile } from '@/api';
+import { describeError, type Profile } from '@/api';
 import { getProfileName, removeUrlScheme } from '@/lib/profiles';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { IconButton, ListGroup, ListRow, requestConfirmation, Sheet, showToast } from '@/ui';
-import { removeProfileFromDevice } from '../api/mutations';
+import { useDeleteProfile } from '../api/mutations';
 
 export function ProfileOptionsButton({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
+  const navigation = useNavigation();
   const name = getProfileName(profile);
+  const deletion = useDeleteProfile(profile.id, () => {
+    // The user may have opened another screen during the request.
+    if (navigation.isFocused()) router.dismissTo('/');
+  });
 
   async function confirmAndDelete() {
     setIsOpen(false);
     const isConfirmed = await requestConfirmation({
-      title: t('profiles.dashboard.deleteTitle', { name }),
+      title: t('profiles.dashboard.deleteTitle'),
       message: t('profiles.dashboard.deleteMessage', {
+        name,
         address: removeUrlScheme(profile.publicUrl),
       }),
       confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;
     try {
-      await deleteProfile({ path: { id: profile.id } }).catch(ignoreNotFound);
+      await deletion.mutateAsync();
+      showToast(t('profiles.dashboard.deletedToast'));
     } catch (error) {
-      return showToast(describeError(error), 'error');
+      showToast(describeError(error), 'error');
     }
-    router.dismissTo('/');
-    await removeProfileFromDevice(profile.id);
-    showToast(t('profiles.dashboard.deletedToast'));
   }
 
   return (
@@ -41,6 +45,7 @@ export function ProfileOptionsButton({ profile }: { profile: Profile }) {
         icon={DotsThreeIcon}
         label={t('profiles.dashboard.more')}
         onPress={() => setIsOpen(true)}
+        isBusy={deletion.isPending}
       />
       <Sheet isOpen={isOpen} title={name} onClose={() => setIsOpen(false)}>
         <ListGroup>

@@ -17,15 +17,16 @@ interface DashboardScreenProps {
   HeroAction: ProfileComponent;
 }
 
-const skeleton = (
-  <>
-    <SkeletonBlock height={180} radius={radii.card} />
-    <SkeletonRows rowCount={4} />
-  </>
-);
-
 export function DashboardScreen({ rowGroups, HeaderAction, HeroAction }: DashboardScreenProps) {
   const query = useProfileQuery();
+  const skeleton = (
+    <>
+      <SkeletonBlock height={182} radius={radii.card} />
+      {rowGroups.map((rows, groupIndex) => (
+        <SkeletonRows key={groupIndex} rowCount={rows.length} />
+      ))}
+    </>
+  );
   return (
     <QueryGate query={query} skeleton={skeleton}>
       {(profile) => (

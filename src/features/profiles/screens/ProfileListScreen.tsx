@@ -6,17 +6,10 @@ import { listProfilesOptions } from '@/api';
 import { DataScreen } from '@/components/DataScreen';
 import { QueryGate } from '@/components/QueryGate';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { radii } from '@/theme';
-import { Card, SkeletonBlock, StateView } from '@/ui';
-import { ProfileCard } from '../components/ProfileCard';
+import { StateView } from '@/ui';
+import { ProfileCard, ProfileCardSkeleton } from '../components/ProfileCard';
 
-const skeleton = [0, 1, 2].map((index) => (
-  <Card key={index}>
-    <SkeletonBlock width={56} height={56} radius={radii.field} />
-    <SkeletonBlock />
-    <SkeletonBlock width="60%" />
-  </Card>
-));
+const skeleton = [0, 1].map((index) => <ProfileCardSkeleton key={index} />);
 
 export function ProfileListScreen() {
   const { t } = useTranslation();
