@@ -64,7 +64,7 @@ test('Devices revokes the session of another device', async ({ page }) => {
   await getButton(page, 'Log out Awning on iPad Air').click();
   await getButton(page, 'Log out').click();
 
-  await expect(page.getByText('Nowhere else')).toBeVisible();
+  await expect(getText(page, 'Only this device')).toBeVisible();
   await expect(tablet.api.get('/account')).rejects.toMatchObject({ status: 401 });
 });
 
@@ -75,7 +75,8 @@ test('one tap signs in again while another app on the device has a session', asy
   await owner.api.post('/auth/device', { ...(await readRegistration(page)), appId: 'invoices' });
   await logOut(page, 'This app only');
 
-  await getButton(page, `Continue as ${owner.email}`).click();
+  await expect(page.getByText(owner.email)).toBeVisible();
+  await getButton(page, 'Sign in').click();
 
   await expect(getText(page, 'Rye & Ember')).toBeVisible();
 });

@@ -26,7 +26,7 @@ test('long email', async ({ page }) => {
 test('devices', async ({ page }) => {
   const owner = await createSession();
   await openApp(page, owner, '/devices');
-  await page.getByText('Nowhere else').waitFor();
+  await page.getByText('Only this device').waitFor();
   await captureScreen(page, 'devices/only-this');
 
   await createSession(owner.email, 'iPhone 17 Pro');
@@ -73,6 +73,12 @@ test('account deletion', async ({ page }) => {
   await getField(page, 'Type DELETE to confirm').fill('DELETE');
   await captureScreen(page, 'delete-account/confirmed');
 
+  await failRequests(page, '**/account/deletion');
+  await getButton(page, 'Delete my account').click();
+  await page.getByText('Awning is unavailable').waitFor();
+  await captureScreen(page, 'delete-account/failed');
+
+  await page.unrouteAll();
   await getButton(page, 'Delete my account').click();
   await getField(page, 'Email').waitFor();
   await openApp(page, await createSession(owner.email));

@@ -24,6 +24,14 @@ test('code entry', async ({ page }) => {
   await page.goto('/');
   await getField(page, 'Email').fill(createUniqueEmail());
   await getButton(page, 'Continue').click();
+  await getField(page, '6-digit code').waitFor();
+  await captureScreen(page, 'code/empty');
+
+  await goOffline(page);
+  await getField(page, '6-digit code').fill('482913');
+  await captureScreen(page, 'code/offline');
+
+  await goOnline(page);
   await getField(page, '6-digit code').fill('482');
   await captureScreen(page, 'code/typing');
 
@@ -36,12 +44,12 @@ test('code entry', async ({ page }) => {
 });
 
 test('one-tap sign-in', async ({ page }) => {
-  const { email, deviceToken } = await createSession();
+  const { deviceToken } = await createSession();
   await page.addInitScript(
     (registration) => localStorage.setItem('deviceAccount', JSON.stringify(registration)),
     { deviceToken },
   );
   await page.goto('/');
-  await getButton(page, `Continue as ${email}`).waitFor();
+  await getButton(page, 'Sign in').waitFor();
   await captureScreen(page, 'sign-in/one-tap');
 });

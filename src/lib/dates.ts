@@ -11,6 +11,11 @@ export function formatDate(instant: ConfigType): string {
   return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** "31 January 2027", with no-break spaces. */
+export function formatLongDate(instant: ConfigType): string {
+  return dayjs(instant).format('D\u00A0MMMM\u00A0YYYY');
+}
+
 export function formatDateTime(instant: ConfigType): string {
   return `${formatDate(instant)}, ${formatTime(instant)}`;
 }

@@ -26,7 +26,7 @@ export async function removeRegistration(deviceToken: string): Promise<void> {
 }
 
 /** Removes the registration and returns its device token. */
-export async function takeRegistration(): Promise<string | undefined> {
+export async function readAndRemoveRegistration(): Promise<string | undefined> {
   const { deviceAccountStore } = getServices();
   const registration = await deviceAccountStore.read();
   await deviceAccountStore.remove();

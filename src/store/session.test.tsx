@@ -127,7 +127,7 @@ test('a warm cache shows the profiles before the network answers', async () => {
   expect(screen.getByText('Rye & Ember')).toBeOnTheScreen();
 });
 
-test('the cache survives a failed refetch and never holds the token', async () => {
+test('the cache survives a failed refetch', async () => {
   const app = createTestApp();
   app.addProfile();
   await app.launch();
@@ -139,5 +139,16 @@ test('the cache survives a failed refetch and never holds the token', async () =
   await app.restart();
 
   expect(screen.getByText('Rye & Ember')).toBeOnTheScreen();
-  expect(await AsyncStorage.getItem('queryCache')).not.toContain(app.token);
+});
+
+test('the stored cache never holds the token', async () => {
+  const app = createTestApp();
+  app.addProfile();
+  await app.launch();
+
+  await advanceTime(3000);
+
+  const storedCache = await AsyncStorage.getItem('queryCache');
+  expect(storedCache).toContain('Rye & Ember');
+  expect(storedCache).not.toContain(app.token);
 });

@@ -16,7 +16,7 @@ import { reportError } from '@/services/errorReporter';
 import { settleConfirmation, useConfirmationStore } from '@/ui/confirmation';
 import { hideToast } from '@/ui/toast';
 import { deleteAllBioDrafts, loadBioDrafts } from './bioDrafts';
-import { restoreRegistration, takeRegistration } from './deviceAccount';
+import { readAndRemoveRegistration, restoreRegistration } from './deviceAccount';
 
 interface SessionState {
   isRestored: boolean;
@@ -97,7 +97,7 @@ export async function endSession({ shouldRevokeToken = false } = {}): Promise<vo
   clearAccountQueries();
   closeOverlays();
 
-  const deviceToken = await takeRegistration().catch(reportError);
+  const deviceToken = await readAndRemoveRegistration().catch(reportError);
   await deleteStoredAccount();
   try {
     if (shouldRevokeToken) await revokeToken(session.token);

@@ -3,9 +3,6 @@ import type * as Api from '@/api/generated';
 import { limits } from '@/api/generated/constants.gen';
 import { createFieldProblem, defineFakeRoute, FakeProblem } from '../route';
 import { findFakeOrganisation, getFakeAccount } from './auth';
-import { featureRequestRoutes } from './featureRequests';
-import { policyRoutes } from './policies';
-import { sessionRoutes } from './sessions';
 
 export function scheduleFakeDeletion(account: Api.Account): void {
   account.deletionRequestedAt = dayjs().toISOString();
@@ -13,9 +10,6 @@ export function scheduleFakeDeletion(account: Api.Account): void {
 }
 
 export const accountRoutes = [
-  ...featureRequestRoutes,
-  ...policyRoutes,
-  ...sessionRoutes,
   defineFakeRoute<Api.GetAccountData, Api.GetAccountResponses>(
     'get',
     '/account',

@@ -15,7 +15,7 @@ async function openDevices() {
 test('a session shows its app and its last activity', async () => {
   await openDevices();
 
-  expect(screen.getByText(/Awning\sActive 1 Mar 2020, 09:30/)).toBeOnTheScreen();
+  expect(screen.getByText('Awning · 1 Mar 2020, 09:30')).toBeOnTheScreen();
 });
 
 test('revoking another session removes its row', async () => {

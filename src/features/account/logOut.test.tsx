@@ -67,6 +67,20 @@ test('All apps with a revoked session says that it failed', async () => {
   expect(screen.getByText(/Couldn't log out of all apps/)).toBeOnTheScreen();
 });
 
+test('logging out warns about a draft whose profile is not cached', async () => {
+  const app = createTestApp();
+  const profile = app.addProfile();
+  app.failRequests(/GET \/profiles$/);
+  await app.launch('/account');
+  await act(() =>
+    storeBioDraft(profile.id, { text: 'Fresh bread', baseVersion: 0, unconfirmedTexts: [] }),
+  );
+
+  await selectLogOutOption('This app only');
+
+  expect(screen.getByText(/An unsaved bio is only on this phone/)).toBeOnTheScreen();
+});
+
 describe.each(['This app only', 'All apps'])('%s with a bio draft', (optionName) => {
   async function selectOptionWithDraft() {
     const app = createTestApp();

@@ -1,4 +1,4 @@
-import { normalizeEmail, parseCodeInput } from './input';
+import { findCodeInText, normalizeEmail, parseCodeInput } from './input';
 
 test.each([
   [' 482 913', '', '482913'],
@@ -13,6 +13,23 @@ test.each([
 ])('%j entered over %j is the code %s', (text, previousCode, expectedCode) => {
   expect(parseCodeInput(text, previousCode)).toBe(expectedCode);
 });
+
+test.each([
+  ' 482 913',
+  '482-913',
+  '４８２９１３',
+  '482913 is your Awning code',
+  'For 10 minutes, your code is 482913.',
+])('%j contains the code', (text) => {
+  expect(findCodeInText(text)).toBe('482913');
+});
+
+test.each(['+44 1632 960000', '4829137', 'INV482913', '10.01.27', '12 loaves, 3456 buns', ''])(
+  '%j contains no code',
+  (text) => {
+    expect(findCodeInText(text)).toBeUndefined();
+  },
+);
 
 test.each([
   ' Owner@Bakery.example ',

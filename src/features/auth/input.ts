@@ -27,3 +27,14 @@ export function parseCodeInput(text: string, previousCode = ''): string {
   const digits = insertedDigits.length >= limits.codeLength ? insertedDigits : extractDigits(text);
   return digits.slice(0, limits.codeLength);
 }
+
+// Digit groups joined by single separators count as one number, such as a phone number.
+const NUMBER_PATTERN = /\+?\b\d+(?:[ \u00A0.-]\d+)*\b/g;
+const CODE_PATTERN = /^\d{3}[ \u00A0-]?\d{3}$/;
+
+/** The first standalone six-digit number in `text`, such as "482913" or "482 913". */
+export function findCodeInText(text: string): string | undefined {
+  const numbers = convertDigitsToAscii(text).match(NUMBER_PATTERN);
+  const code = numbers?.find((number) => CODE_PATTERN.test(number));
+  return code && extractDigits(code);
+}

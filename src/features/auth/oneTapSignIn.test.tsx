@@ -3,7 +3,7 @@ import { endSession } from '@/store/session';
 import { addSecondApp, readAsyncStorage } from '@/test/account';
 import { advanceTime, createTestApp, enterText, OWNER_EMAIL, pressButton } from '@/test/testApp';
 
-const OFFER_LABEL = `Continue as ${OWNER_EMAIL}`;
+const OFFER_LABEL = 'Sign in';
 const queryOffer = () => screen.queryByRole('button', { name: OFFER_LABEL });
 
 async function createAppWithRegistration() {

@@ -59,6 +59,45 @@ test('Paste code signs in with the code on the clipboard', async () => {
   expect(await screen.findByText('No profiles yet')).toBeOnTheScreen();
 });
 
+test('Paste code sends nothing for a phone number', async () => {
+  const app = await openCodeEntry();
+  jest.spyOn(Clipboard, 'getStringAsync').mockResolvedValue('+44 1632 960000');
+
+  await pressButton('Paste code');
+
+  expect(app.listRequests(/auth\/verify/)).toEqual([]);
+});
+
+test('a code completed offline is not sent', async () => {
+  const app = await openCodeEntry();
+  await app.setSwitches({ isOffline: true });
+
+  await enterText('6-digit code', app.readCode(EMAIL));
+
+  expect(app.listRequests(/auth\/verify/)).toEqual([]);
+});
+
+test('Continue sends a code completed offline after reconnecting', async () => {
+  const app = await openCodeEntry();
+  await app.setSwitches({ isOffline: true });
+  await enterText('6-digit code', app.readCode(EMAIL));
+  await app.setSwitches({ isOffline: false });
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('No profiles yet')).toBeOnTheScreen();
+});
+
+test('Retry is disabled offline', async () => {
+  const app = await openCodeEntry();
+  app.failRequests(/auth\/verify/);
+  await enterText('6-digit code', app.readCode(EMAIL));
+
+  await app.setSwitches({ isOffline: true });
+
+  expect(getButton('Retry')).toBeDisabled();
+});
+
 test('a network failure keeps the code for Retry', async () => {
   const app = await openCodeEntry();
   const restoreRequests = app.failRequests(/auth\/verify/);

@@ -2,18 +2,29 @@ import { listProfilesOptions, logOut } from '@/api';
 import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 import { getProfileName } from '@/lib/profiles';
-import { hasBioDraft } from '@/store/bioDrafts';
+import { hasBioDraft, useBioDraftStore } from '@/store/bioDrafts';
 import { endSession } from '@/store/session';
 import { requestConfirmation } from '@/ui';
 
+/** Returns undefined when no bio draft would be lost. */
+function describeUnsavedDrafts(): string | undefined {
+  const profiles = queryClient.getQueryData(listProfilesOptions().queryKey) ?? [];
+  const hasDraftOfUncachedProfile = Object.entries(
+    useBioDraftStore.getState().draftsByProfileId,
+  ).some(([profileId, draft]) => draft && !profiles.some(({ id }) => id === profileId));
+  if (hasDraftOfUncachedProfile) return i18n.t('account.unnamedDraftWarningMessage');
+  const names = profiles.filter((profile) => hasBioDraft(profile)).map(getProfileName);
+  if (names.length === 0) return undefined;
+  return i18n.t('account.draftWarningMessage', { names: names.join(', ') });
+}
+
 /** Resolves to true at once when no bio draft would be lost. */
 export async function confirmLosingBioDrafts(): Promise<boolean> {
-  const profiles = queryClient.getQueryData(listProfilesOptions().queryKey) ?? [];
-  const names = profiles.filter((profile) => hasBioDraft(profile)).map(getProfileName);
-  if (names.length === 0) return true;
+  const message = describeUnsavedDrafts();
+  if (!message) return true;
   return requestConfirmation({
     title: i18n.t('account.draftWarningTitle'),
-    message: i18n.t('account.draftWarningMessage', { names: names.join(', ') }),
+    message,
     confirmLabel: i18n.t('account.logOut'),
   });
 }

@@ -1,32 +1,32 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { Card, IconCircle, Text, type IconComponent } from '@/ui';
 
-interface IdentityHeroProps {
+interface IdentityHeroProps extends PropsWithChildren {
   icon: IconComponent;
   caption: string;
-  name: string;
 }
 
-export function IdentityHero({ icon, caption, name }: IdentityHeroProps) {
+/** `children` is the name, which gets the full width of the card. */
+export function IdentityHero({ icon, caption, children }: IdentityHeroProps) {
   return (
     <Card isHero>
-      <View style={styles.content}>
-        <IconCircle icon={icon} size={52} />
-        <View accessible style={styles.texts}>
-          <Text variant="secondary" color="onHeroMuted">
+      <View accessible style={styles.content}>
+        <View style={styles.header}>
+          <IconCircle icon={icon} size={32} />
+          <Text variant="secondary" color="onHeroMuted" style={styles.caption}>
             {caption}
           </Text>
-          <Text variant="headline" color="onHero" align="left">
-            {name}
-          </Text>
         </View>
+        {children}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  texts: { flex: 1 },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { flex: 1 },
 });

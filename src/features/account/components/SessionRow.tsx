@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
+import { DevicesIcon } from 'phosphor-react-native/src/icons/Devices';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -12,7 +12,7 @@ import {
 import { updateCachedQuery } from '@/api/queryClient';
 import { APP_ID } from '@/config/appId';
 import { i18n } from '@/i18n';
-import { formatRecentInstant, isToday } from '@/lib/dates';
+import { formatDateTime, formatTime, isToday } from '@/lib/dates';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { sizes } from '@/theme';
 import { ListRow, requestConfirmation, showToast, Text, Touchable } from '@/ui';
@@ -20,10 +20,14 @@ import { confirmLosingBioDrafts, logOutOfThisApp } from '../api/logOut';
 
 function describeActivity({ current, lastActiveAt }: Session): string {
   if (current) return i18n.t('account.devices.activeNow');
-  return i18n.t(
-    isToday(lastActiveAt) ? 'account.devices.activeToday' : 'account.devices.activeEarlier',
-    { time: formatRecentInstant(lastActiveAt) },
-  );
+  if (!isToday(lastActiveAt)) return formatDateTime(lastActiveAt);
+  return i18n.t('account.devices.activeToday', { time: formatTime(lastActiveAt) });
+}
+
+/** The API identifies the platform's other apps only by a lowercase `appId`. */
+function formatAppName(appId: string): string {
+  if (appId === APP_ID) return i18n.t('account.devices.appName');
+  return appId.charAt(0).toUpperCase() + appId.slice(1);
 }
 
 async function revokeOtherSession(sessionId: string): Promise<void> {
@@ -37,7 +41,7 @@ export function SessionRow({ session }: { session: Session }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { deviceName, appId, current: isCurrent } = session;
-  const appName = appId === APP_ID ? t('account.devices.appName') : appId;
+  const appName = formatAppName(appId);
   const revocation = useMutation({ mutationFn: () => revokeOtherSession(session.id) });
   const isDisabled = revocation.isPending || (!isOnline && !isCurrent);
 
@@ -67,10 +71,10 @@ export function SessionRow({ session }: { session: Session }) {
 
   return (
     <ListRow
-      icon={DeviceMobileIcon}
+      icon={DevicesIcon}
       title={deviceName}
-      subtitle={`${appName}\n${describeActivity(session)}`}
-      subtitleLineCount={5}
+      subtitle={`${appName} · ${describeActivity(session)}`}
+      subtitleLineCount={3}
       isDisabled={revocation.isPending}
       trailing={
         <Touchable

@@ -10,6 +10,7 @@ import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { useTranslation } from 'react-i18next';
 import { listSessionsOptions } from '@/api';
 import { DataScreen } from '@/components/DataScreen';
+import { EmailText } from '@/components/EmailText';
 import { useSessionStore } from '@/store/session';
 import { ListGroup, ListRow, Text } from '@/ui';
 import { membershipOptions } from '../api/organisation';
@@ -32,7 +33,9 @@ export function AccountScreen() {
 
   return (
     <DataScreen title={t('account.title')} isTab cachedAt={dataUpdatedAt}>
-      <IdentityHero icon={UserCircleIcon} caption={t('account.signedInAs')} name={email} />
+      <IdentityHero icon={UserCircleIcon} caption={t('account.signedInAs')}>
+        <EmailText email={email} color="onHero" />
+      </IdentityHero>
       <ListGroup>
         <ListRow
           icon={BuildingsIcon}

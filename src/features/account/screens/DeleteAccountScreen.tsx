@@ -7,13 +7,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError, limits, requestAccountDeletion } from '@/api';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { formatLongDate } from '@/lib/dates';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { endSession, useSessionStore } from '@/store/session';
 import { Button, Card, ListGroup, ListRow, Notice, Screen, showToast, TextField } from '@/ui';
 import { Footnote } from '../components/Footnote';
-import { formatLongDate } from '../formatLongDate';
 
 const CONFIRMATION_WORD = 'DELETE';
+// Keeps the button under the field above the keyboard.
+const CARET_CLEARANCE = 112;
 
 const consequences = [
   { name: 'profiles', icon: EyeSlashIcon },
@@ -40,19 +42,7 @@ export function DeleteAccountScreen() {
     <Screen
       title={t('account.deletion.title')}
       banner={<OfflineBanner />}
-      footer={
-        <>
-          {deletion.error && <Notice tone="error" message={describeError(deletion.error)} />}
-          <Button
-            variant="destructive"
-            label={t('account.deletion.confirm')}
-            // The promise blocks a second tap; a failure is shown from `deletion.error`.
-            onPress={() => deletion.mutateAsync().catch(() => {})}
-            isBusy={deletion.isPending}
-            isDisabled={!isConfirmed || !isOnline}
-          />
-        </>
-      }
+      caretClearance={CARET_CLEARANCE}
     >
       <Footnote>{t('account.deletion.introduction', { email })}</Footnote>
       <ListGroup>
@@ -76,6 +66,15 @@ export function DeleteAccountScreen() {
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
+        />
+        {deletion.error && <Notice tone="error" message={describeError(deletion.error)} />}
+        <Button
+          variant="destructive"
+          label={t('account.deletion.confirm')}
+          // The promise blocks a second tap; a failure is shown from `deletion.error`.
+          onPress={() => deletion.mutateAsync().catch(() => {})}
+          isBusy={deletion.isPending}
+          isDisabled={!isConfirmed || !isOnline}
         />
       </Card>
     </Screen>

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { cancelAccountDeletion, describeError, getAccountOptions } from '@/api';
 import { updateCachedQuery } from '@/api/queryClient';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { formatLongDate } from '@/lib/dates';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { Button, Notice, Screen, showToast, StateView } from '@/ui';
 import { logOutOfThisApp } from '../api/logOut';
-import { formatLongDate } from '../formatLongDate';
 
 async function keepAccount(): Promise<void> {
   await cancelAccountDeletion();

@@ -4,20 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { listSessionsOptions, type Session } from '@/api';
 import { DataScreen } from '@/components/DataScreen';
 import { QueryGate } from '@/components/QueryGate';
-import { ListGroup, SectionTitle, SkeletonRows, StateView } from '@/ui';
+import { ListGroup, SectionTitle, SkeletonBlock, SkeletonRows, StateView } from '@/ui';
 import { Footnote } from '../components/Footnote';
 import { SessionRow } from '../components/SessionRow';
 
-function SessionSection({ title, sessions }: { title: string; sessions: Session[] }) {
+const skeleton = (
+  <>
+    <SkeletonBlock width="30%" height={22} />
+    <SkeletonRows rowCount={1} />
+    <SkeletonBlock width="55%" height={22} />
+    <SkeletonRows rowCount={2} />
+  </>
+);
+
+function SessionList({ sessions }: { sessions: Session[] }) {
   return (
-    <>
-      <SectionTitle>{title}</SectionTitle>
-      <ListGroup>
-        {sessions.map((session) => (
-          <SessionRow key={session.id} session={session} />
-        ))}
-      </ListGroup>
-    </>
+    <ListGroup>
+      {sessions.map((session) => (
+        <SessionRow key={session.id} session={session} />
+      ))}
+    </ListGroup>
   );
 }
 
@@ -34,8 +40,9 @@ function OtherSessions({ sessions }: { sessions: Session[] }) {
   }
   return (
     <>
-      <SessionSection title={t('account.devices.others')} sessions={sessions} />
+      <SectionTitle>{t('account.devices.others')}</SectionTitle>
       <Footnote>{t('account.devices.hint')}</Footnote>
+      <SessionList sessions={sessions} />
     </>
   );
 }
@@ -46,13 +53,11 @@ export function DevicesScreen() {
   const query = useQuery({ ...listSessionsOptions(), staleTime: 0 });
   const title = t('account.devices.title');
   return (
-    <QueryGate query={query} title={title} skeleton={<SkeletonRows />}>
+    <QueryGate query={query} title={title} skeleton={skeleton}>
       {(sessions) => (
         <DataScreen title={title} cachedAt={query.dataUpdatedAt}>
-          <SessionSection
-            title={t('account.devices.thisDevice')}
-            sessions={sessions.filter((session) => session.current)}
-          />
+          <SectionTitle>{t('account.devices.thisDevice')}</SectionTitle>
+          <SessionList sessions={sessions.filter((session) => session.current)} />
           <OtherSessions sessions={sessions.filter((session) => !session.current)} />
         </DataScreen>
       )}

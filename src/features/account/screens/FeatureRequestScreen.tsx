@@ -32,6 +32,7 @@ function FeatureRequestForm({ onSent }: { onSent: () => void }) {
       onSave={(values) => createFeatureRequest({ body: { id, ...values } })}
       onSaved={onSent}
       saveLabel={t('account.featureRequest.send')}
+      failureTitle={t('account.featureRequest.notSent')}
       savedMessage={null}
     >
       <Card>

@@ -8,16 +8,28 @@ import type { Organisation } from '@/api';
 import { DataScreen } from '@/components/DataScreen';
 import { QueryGate } from '@/components/QueryGate';
 import { useSessionStore } from '@/store/session';
-import { ListGroup, ListRow, SkeletonRows, StateView } from '@/ui';
+import { radii } from '@/theme';
+import { ListGroup, ListRow, SkeletonBlock, SkeletonRows, StateView, Text } from '@/ui';
 import { membershipOptions } from '../api/organisation';
 import { Footnote } from '../components/Footnote';
 import { IdentityHero } from '../components/IdentityHero';
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={124} radius={radii.card} />
+    <SkeletonRows rowCount={2} />
+  </>
+);
 
 function OrganisationDetails({ name, domain, role }: Organisation) {
   const { t } = useTranslation();
   return (
     <>
-      <IdentityHero icon={BuildingsIcon} caption={t('account.organisation.caption')} name={name} />
+      <IdentityHero icon={BuildingsIcon} caption={t('account.organisation.caption')}>
+        <Text variant="headline" color="onHero" align="left">
+          {name}
+        </Text>
+      </IdentityHero>
       <ListGroup>
         <ListRow
           icon={SealCheckIcon}
@@ -58,7 +70,7 @@ export function OrganisationScreen() {
   const query = useQuery(membershipOptions);
   const title = t('account.organisation.title');
   return (
-    <QueryGate query={query} title={title} skeleton={<SkeletonRows />}>
+    <QueryGate query={query} title={title} skeleton={skeleton}>
       {({ organisation }) => (
         <DataScreen title={title} cachedAt={query.dataUpdatedAt}>
           {organisation ? <OrganisationDetails {...organisation} /> : <NoOrganisation />}

@@ -8,7 +8,7 @@ import { listPoliciesOptions } from '@/api';
 import { DataScreen } from '@/components/DataScreen';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ListGroup, ListRow, Screen, SkeletonRows, type IconComponent } from '@/ui';
-import { describePolicyVersion, navigateBackFromPolicies } from '../policies';
+import { describePolicyUpdate, navigateBackFromPolicies } from '../policies';
 
 const iconsByPolicyId: Record<string, IconComponent> = {
   privacy: ShieldCheckIcon,
@@ -34,7 +34,8 @@ export function PolicyListScreen() {
             key={policy.id}
             icon={iconsByPolicyId[policy.id] ?? FileTextIcon}
             title={policy.title}
-            subtitle={describePolicyVersion(policy)}
+            subtitle={describePolicyUpdate(policy)}
+            subtitleLineCount={2}
             onPress={() => router.navigate(`/policies/${policy.id}`)}
           />
         ))}

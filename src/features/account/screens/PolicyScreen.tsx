@@ -1,32 +1,33 @@
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listPoliciesOptions } from '@/api';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { getServices } from '@/services';
-import { createStylesHook, radii, spacing, useColors } from '@/theme';
-import { Card, Screen, SkeletonBlock } from '@/ui';
-import { Footnote } from '../components/Footnote';
-import { buildPolicyDocument, describePolicyVersion, navigateBackFromPolicies } from '../policies';
+import { spacing, useColors } from '@/theme';
+import { Screen, SkeletonBlock } from '@/ui';
+import { navigateBackFromPolicies } from '../policies';
+import { buildPolicyDocument } from '../policyDocument';
 
 const SKELETON_LINE_WIDTHS = ['100%', '92%', '60%', '40%', '100%', '96%', '88%', '70%'] as const;
 
 function DocumentSkeleton() {
   return (
-    <Card>
+    <View style={styles.skeleton}>
       {SKELETON_LINE_WIDTHS.map((width, index) => (
         <SkeletonBlock key={index} width={width} />
       ))}
-    </Card>
+    </View>
   );
 }
 
 export function PolicyScreen() {
   const { t } = useTranslation();
   const colors = useColors();
-  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { policyId } = useLocalSearchParams<{ policyId: string }>();
   const query = useQuery(listPoliciesOptions());
   const { HtmlView } = getServices();
@@ -47,20 +48,15 @@ export function PolicyScreen() {
       banner={<OfflineBanner cachedAt={query.dataUpdatedAt} />}
       isScrollable={false}
     >
-      <Footnote>{describePolicyVersion(policy)}</Footnote>
-      <View style={styles.document}>
-        <HtmlView label={policy.title} html={buildPolicyDocument(policy.bodyHtml, colors)} />
+      <View style={[styles.document, { marginBottom: -insets.bottom }]}>
+        <HtmlView label={policy.title} html={buildPolicyDocument(policy, colors, insets.bottom)} />
       </View>
     </Screen>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  document: {
-    flex: 1,
-    marginBottom: spacing.sm,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.cardTop,
-  },
-}));
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+  // The negative margins cancel the padding of `Screen`; the document has its own.
+  document: { flex: 1, marginHorizontal: -spacing.lg },
+});

@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeError, getErrorCode } from '@/api';
 import { queryClient } from '@/api/queryClient';
+import { EmailText } from '@/components/EmailText';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { removeRegistration, type DeviceAccount } from '@/store/deviceAccount';
-import { spacing } from '@/theme';
-import { Button, Card, IconCircle, showToast, Text } from '@/ui';
+import { Button, Card, showToast, Text } from '@/ui';
 import { signInWithDeviceToken } from '../api/signIn';
 import { deviceAccountOptions } from '../hooks/useDeviceAccount';
 
@@ -25,23 +24,23 @@ export function DeviceAccountCard({ deviceToken, email }: DeviceAccount) {
 
   return (
     <Card>
-      <View style={styles.hint}>
-        <IconCircle icon={UserCircleIcon} />
-        <Text variant="secondary" color="textMuted" style={styles.hintText}>
-          {t('auth.deviceAccountHint')}
+      <View accessible style={styles.account}>
+        <Text variant="secondary" color="textMuted" align="center">
+          {t('auth.continueAs')}
         </Text>
+        <EmailText email={email} align="center" />
       </View>
       <Button
-        label={t('auth.continueAs', { email })}
+        label={t('auth.signIn')}
         onPress={() => signIn.mutateAsync().catch(handleSignInError)}
         isBusy={signIn.isPending}
         isDisabled={!isOnline}
       />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('auth.deviceAccountHint')}
+      </Text>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  hintText: { flex: 1 },
-});
+const styles = StyleSheet.create({ account: { gap: 2 } });

@@ -2,12 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError, getErrorCode, getProblem, limits } from '@/api';
+import { useIsOnline } from '@/lib/useIsOnline';
 import { showToast } from '@/ui';
 import { signInWithCode } from '../api/signIn';
 import { sendCode } from '../pendingCode';
 
 export function useCodeEntry(email: string) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [code, setCode] = useState('');
   // Autofill can deliver the code twice within one render.
   const isVerifying = useRef(false);
@@ -35,7 +37,7 @@ export function useCodeEntry(email: string) {
   function changeCode(newCode: string) {
     if (isVerifying.current || isCodeUnusable) return;
     setCode(newCode);
-    if (newCode.length < limits.codeLength) return;
+    if (newCode.length < limits.codeLength || !isOnline) return;
     isVerifying.current = true;
     verification.mutate(newCode);
   }
@@ -53,8 +55,10 @@ export function useCodeEntry(email: string) {
     changeCode,
     errorMessage: describeVerificationError(),
     isCodeUnusable,
-    /** The server never judged the code, so the same one can be sent again. */
+    /** The server never verified the code, so the same one can be sent again. */
     canRetry: verification.isError && !isCodeUnusable && code.length === limits.codeLength,
+    /** The code was completed offline and has not been sent yet. */
+    isUnsent: verification.isIdle && code.length === limits.codeLength,
     isVerifying: verification.isPending,
     resend,
   };

@@ -1,30 +1,40 @@
 import { getStringAsync } from 'expo-clipboard';
 import { Redirect } from 'expo-router';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { limits } from '@/api';
+import { EmailText } from '@/components/EmailText';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { spacing } from '@/theme';
-import { Button, Card, IconCircle, Notice, Screen, showToast, Text } from '@/ui';
+import { Button, Card, Notice, Screen, showToast, Text } from '@/ui';
 import { CodeInput } from '../components/CodeInput';
 import { useCodeEntry } from '../hooks/useCodeEntry';
 import { useSecondsUntil } from '../hooks/useSecondsUntil';
-import { parseCodeInput } from '../input';
+import { findCodeInText } from '../input';
 import { usePendingCodeStore, type PendingCode } from '../pendingCode';
 
 function CodeForm({ email, resendAllowedAt }: PendingCode) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const secondsUntilResend = useSecondsUntil(resendAllowedAt);
-  const { code, changeCode, errorMessage, isCodeUnusable, canRetry, isVerifying, resend } =
-    useCodeEntry(email);
+  const {
+    code,
+    changeCode,
+    errorMessage,
+    isCodeUnusable,
+    canRetry,
+    isUnsent,
+    isVerifying,
+    resend,
+  } = useCodeEntry(email);
+
+  const submitCode = () => changeCode(code);
 
   async function pasteCode() {
-    const pastedCode = parseCodeInput(await getStringAsync());
-    if (pastedCode.length === limits.codeLength) changeCode(pastedCode);
+    const pastedCode = findCodeInText(await getStringAsync());
+    if (pastedCode) changeCode(pastedCode);
     else showToast(t('auth.nothingToPaste'), 'error');
   }
 
@@ -32,13 +42,10 @@ function CodeForm({ email, resendAllowedAt }: PendingCode) {
     <Screen title={t('auth.codeTitle')} banner={<OfflineBanner />}>
       <Card>
         <View style={styles.recipient}>
-          <IconCircle icon={EnvelopeSimpleIcon} size={48} />
-          <View style={styles.recipientTexts}>
-            <Text variant="secondary" color="textMuted">
-              {t('auth.codeSentTo')}
-            </Text>
-            <Text variant="headline">{email}</Text>
-          </View>
+          <Text variant="secondary" color="textMuted" align="center">
+            {t('auth.codeSentTo')}
+          </Text>
+          <EmailText email={email} align="center" />
         </View>
         <CodeInput
           code={code}
@@ -51,11 +58,16 @@ function CodeForm({ email, resendAllowedAt }: PendingCode) {
             tone="error"
             message={errorMessage}
             action={
-              canRetry ? { label: t('common.retry'), onPress: () => changeCode(code) } : undefined
+              canRetry
+                ? { label: t('common.retry'), onPress: submitCode, isDisabled: !isOnline }
+                : undefined
             }
           />
         )}
-        {!isCodeUnusable && (
+        {isUnsent && (
+          <Button label={t('auth.continue')} onPress={submitCode} isDisabled={!isOnline} />
+        )}
+        {!isCodeUnusable && !isUnsent && (
           <Button
             variant="tonal"
             icon={ClipboardTextIcon}
@@ -97,12 +109,6 @@ export function CodeScreen() {
 }
 
 const styles = StyleSheet.create({
-  recipient: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.xs,
-  },
-  recipientTexts: { flex: 1 },
+  recipient: { gap: 2, marginVertical: spacing.xs },
   help: { gap: spacing.xs, padding: spacing.sm },
 });

@@ -20,6 +20,7 @@ import { sendCode } from '../pendingCode';
 
 // Keeps the error line and Continue above the keyboard.
 const CARET_CLEARANCE = 132;
+const SHORT_WINDOW_HEIGHT = 640;
 
 function EmailForm({ isPrimary }: { isPrimary: boolean }) {
   const { t } = useTranslation();
@@ -72,6 +73,7 @@ export function EmailScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
   const deviceAccount = useDeviceAccount();
   return (
     <View style={styles.screen}>
@@ -82,13 +84,13 @@ export function EmailScreen() {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <AwningStripes
-          height={insets.top + height * 0.18}
+          height={insets.top + height * (isShortWindow ? 0.1 : 0.18)}
           stripeCount={width > sizes.contentMaxWidth ? 13 : 7}
           color={colors.stripe}
           alternateColor={colors.stripeAlternate}
         />
         <View style={styles.column}>
-          <View style={styles.introduction}>
+          <View style={[styles.introduction, isShortWindow && styles.shortIntroduction]}>
             <Text role="heading" variant="display">
               {t('auth.appName')}
             </Text>
@@ -127,5 +129,6 @@ const useStyles = createStylesHook((colors) => ({
     marginBottom: spacing.md,
     paddingHorizontal: 6,
   },
+  shortIntroduction: { marginTop: spacing.md, marginBottom: 0 },
   slogan: { fontSize: 19, lineHeight: 26 },
 }));
