@@ -46,7 +46,13 @@ test('longest values and a failed switch', async ({ page }) => {
   await captureScreen(page, 'profiles-privacy/longest');
 
   await failRequests(page);
-  await page.getByRole('switch', { name: /^Show my address/ }).click();
-  await getText(page, /wasn't changed/).waitFor();
+  await page.getByRole('switch', { name: /^Show address/ }).click();
+  await getText(page, /Couldn't confirm/).waitFor();
   await captureScreen(page, 'profiles-privacy/switch-failed');
+});
+
+test('deleting the coordinates', async ({ page }) => {
+  await openPrivacy(page, { lat: 41.14961, lng: -8.61099 });
+  await getButton(page, 'Delete coordinates').click();
+  await captureScreen(page, 'profiles-privacy/delete-coordinates');
 });

@@ -6,7 +6,7 @@ export function useLocationQuery(profileId: string) {
 }
 
 const convertToOptions = (countries: Country[]) =>
-  countries.map(({ code, name }) => ({ value: code, title: name, subtitle: code }));
+  countries.map(({ code, name }) => ({ value: code, title: name }));
 
 export function useCountryOptionsQuery() {
   return useQuery({ ...listCountriesOptions(), select: convertToOptions });

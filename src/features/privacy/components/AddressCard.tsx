@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { textRules } from '@/api';
 import { FormTextField } from '@/components/FormTextField';
 import { SearchableSelectField } from '@/components/SearchableSelectField';
@@ -19,7 +20,7 @@ export function AddressCard({ form, isSaving }: AddressCardProps) {
   const countryOptionsQuery = useCountryOptionsQuery();
   const { field: countryField } = useController({ control: form.control, name: 'country' });
   return (
-    <Card>
+    <Card style={isSaving && styles.lockedFields}>
       <FormTextField
         control={form.control}
         name="line1"
@@ -61,3 +62,7 @@ export function AddressCard({ form, isSaving }: AddressCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  lockedFields: { pointerEvents: 'none' },
+});

@@ -1,12 +1,22 @@
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { describeError, type Location } from '@/api';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { spacing } from '@/theme';
-import { Button, Card, IconButton, ListRow, Notice, playLightHaptic, showToast, Text } from '@/ui';
+import {
+  Button,
+  Card,
+  IconButton,
+  ListRow,
+  Notice,
+  playLightHaptic,
+  requestConfirmation,
+  showToast,
+  Text,
+} from '@/ui';
 import { useUpdateLocation } from '../api/mutations';
 import { readCurrentCoordinates, type PositionFailure } from '../readCurrentCoordinates';
 
@@ -25,13 +35,22 @@ export function CoordinatesCard({ location }: { location: Location }) {
   const isBusy = isLocating || update.isPending;
 
   function saveCoordinates(coordinates: Pick<Location, 'lat' | 'lng'>) {
-    const isCleared = coordinates.lat === null;
+    const isDeletion = coordinates.lat === null;
     update.mutate(coordinates, {
       onSuccess() {
         playLightHaptic();
-        showToast(t(isCleared ? 'privacy.coordinates.cleared' : 'privacy.coordinates.saved'));
+        showToast(t(isDeletion ? 'privacy.coordinates.deleted' : 'privacy.coordinates.saved'));
       },
     });
+  }
+
+  async function confirmAndDelete() {
+    const isConfirmed = await requestConfirmation({
+      title: t('privacy.coordinates.deleteTitle'),
+      message: t('privacy.coordinates.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) saveCoordinates({ lat: null, lng: null });
   }
 
   async function saveCurrentCoordinates() {
@@ -54,11 +73,11 @@ export function CoordinatesCard({ location }: { location: Location }) {
         trailing={
           formattedCoordinates ? (
             <IconButton
-              icon={XIcon}
-              label={t('privacy.coordinates.clear')}
-              onPress={() => saveCoordinates({ lat: null, lng: null })}
+              icon={TrashIcon}
+              label={t('privacy.coordinates.delete')}
+              onPress={confirmAndDelete}
               isDisabled={!isOnline || isBusy}
-              color="textMuted"
+              color="error"
               isPlain
             />
           ) : null

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '@/api';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { playLightHaptic, showToast, ToggleRow, type IconComponent } from '@/ui';
 
@@ -21,8 +20,8 @@ export function OptimisticToggleRow(props: OptimisticToggleRowProps) {
   const save = useMutation({
     mutationFn: saveValue,
     onMutate: () => playLightHaptic(),
-    onError: (error) =>
-      showToast(t('privacy.switchFailed', { title, reason: describeError(error) }), 'error'),
+    // A request without a response may have been applied, so the toast claims no outcome.
+    onError: () => showToast(t('privacy.switchFailed', { title }), 'error'),
   });
   const isOn = save.isPending ? save.variables : savedValue;
   return (

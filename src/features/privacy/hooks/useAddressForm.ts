@@ -22,6 +22,8 @@ export function useAddressForm(location: Location) {
   }
 
   async function saveChangedFields() {
+    // The form is reset after the save, so nothing may be entered during it.
+    Keyboard.dismiss();
     try {
       resetForm((await update.mutateAsync(pickChangedValues(form))).data);
     } catch (error) {
@@ -35,7 +37,8 @@ export function useAddressForm(location: Location) {
   return {
     form,
     isDirty,
-    isSaving: isSubmitting,
+    // A refetch during the save resets the form, which clears `isSubmitting`.
+    isSaving: isSubmitting || update.isPending,
     saveError: errors.root?.message,
     saveAddress: form.handleSubmit(saveChangedFields),
     discardChanges: () => resetForm(location),

@@ -5,40 +5,25 @@ import { DataScreen } from '@/components/DataScreen';
 import { QueryGate } from '@/components/QueryGate';
 import { useProfileId } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/useIsOnline';
-import {
-  Button,
-  ButtonRow,
-  ListGroup,
-  Notice,
-  SectionTitle,
-  SkeletonFields,
-  SkeletonRows,
-} from '@/ui';
+import { Button, ButtonRow, ListGroup, Notice, SectionTitle } from '@/ui';
 import { useLocationQuery } from '../api/queries';
 import { AddressCard } from '../components/AddressCard';
 import { CoordinatesCard } from '../components/CoordinatesCard';
 import { LeaderboardSection } from '../components/LeaderboardSection';
 import { LocationToggleRow } from '../components/LocationToggleRow';
+import { PrivacySkeleton } from '../components/PrivacySkeleton';
 import { useAddressForm } from '../hooks/useAddressForm';
-
-const skeleton = (
-  <>
-    <SkeletonRows rowCount={1} />
-    <SkeletonFields fieldCount={3} />
-    <SkeletonRows rowCount={4} />
-  </>
-);
 
 function PrivacySettings({ location, cachedAt }: { location: Location; cachedAt: number }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { form, isDirty, isSaving, saveError, saveAddress, discardChanges } =
     useAddressForm(location);
-  useLeaveConfirmation(isDirty);
+  useLeaveConfirmation(isDirty, isSaving);
 
   const addressActions = (
     <>
-      {saveError && <Notice tone="error" message={saveError} />}
+      {saveError && <Notice tone="error" title={t('common.notSaved')} message={saveError} />}
       <ButtonRow>
         <Button
           variant="tonal"
@@ -57,7 +42,11 @@ function PrivacySettings({ location, cachedAt }: { location: Location; cachedAt:
   );
 
   return (
-    <DataScreen title={t('privacy.title')} cachedAt={cachedAt} footer={isDirty && addressActions}>
+    <DataScreen
+      title={t('privacy.title')}
+      cachedAt={cachedAt}
+      footer={(isDirty || isSaving) && addressActions}
+    >
       <SectionTitle>{t('privacy.location')}</SectionTitle>
       <ListGroup>
         <LocationToggleRow location={location} />
@@ -73,7 +62,7 @@ export function PrivacyScreen() {
   const { t } = useTranslation();
   const query = useLocationQuery(useProfileId());
   return (
-    <QueryGate query={query} title={t('privacy.title')} skeleton={skeleton}>
+    <QueryGate query={query} title={t('privacy.title')} skeleton={<PrivacySkeleton />}>
       {(location) => <PrivacySettings location={location} cachedAt={query.dataUpdatedAt} />}
     </QueryGate>
   );
