@@ -1,5 +1,7 @@
 import { createOwner } from '../support/accounts';
 import { expect, failRequests, getButton, getField, getText, openApp, test } from '../support/app';
+import { chooseImageFile, createLogoFile } from '../support/imageFiles';
+import { buildTitles, createEntries, getRow, startDrag } from '../support/lists';
 
 async function openItemList(page, itemNames = []) {
   const owner = await createOwner();
@@ -9,9 +11,11 @@ async function openItemList(page, itemNames = []) {
   await openApp(page, owner, listPath);
   return {
     listItems: async () => (await owner.api.get(listPath)).data,
-    publicUrl: `${process.env.E2E_SITE_URL}/${owner.profile.handle}`,
+    publicUrl: owner.profile.publicUrl,
   };
 }
+
+const getRowTop = async (page, name) => (await getRow(page, name).boundingBox()).y;
 
 test('acceptance check 8: a service at 25.00 EUR reopens as €25.00 and is stored as 2500', async ({
   page,
@@ -20,13 +24,13 @@ test('acceptance check 8: a service at 25.00 EUR reopens as €25.00 and is stor
   await getButton(page, 'Add item').click();
   await page.getByRole('radio', { name: 'Service' }).click();
   await getField(page, 'Name').fill('Sourdough class');
-  await getField(page, 'Price').fill('25.00');
+  await getField(page, 'Price (optional)').fill('25.00');
   await getButton(page, 'Currency, GBP').click();
   await getField(page, 'Search currencies').fill('eur');
   await page.getByRole('radio', { name: /^Euro/ }).click();
   await getButton(page, 'Save').click();
 
-  await getButton(page, 'Sourdough class, €25.00').click();
+  await getButton(page, 'Sourdough class, Service · €25.00').click();
 
   await expect(getText(page, 'Shown as €25.00')).toBeVisible();
   expect((await listItems())[1]).toMatchObject({
@@ -40,9 +44,7 @@ test("Retry uploads a new item's image after a failure", async ({ page }) => {
   const { listItems } = await openItemList(page);
   await getButton(page, 'Add item').click();
   await getField(page, 'Name').fill('Loaf');
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose image').click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await chooseImageFile(page, await createLogoFile(page));
   await getText(page, 'Uploads when you save').waitFor();
   await failRequests(page, '**/api/v1/items/*/image');
   await getButton(page, 'Save').click();
@@ -68,6 +70,33 @@ test('an item that the owner hides leaves the public page', async ({ page }) => 
   expect(html).not.toContain('Country loaf');
 });
 
+test('a drag that scrolls a list of 100 items with images moves the first item to the end', async ({
+  page,
+}) => {
+  const owner = await createOwner();
+  const listPath = `${owner.profilePath}/items`;
+  const names = buildTitles(100);
+  const bodies = names.map((name) => ({ kind: 'product', name, currency: 'GBP' }));
+  const imageForm = new FormData();
+  imageForm.append('file', new Blob([(await createLogoFile(page)).buffer]));
+  for (const { id } of await createEntries(owner.api, listPath, bodies))
+    await owner.api.post(`/items/${id}/image`, imageForm);
+  await openApp(page, owner, listPath);
+  await getRow(page, 'Title 1').locator('img').waitFor();
+
+  const footerTop = (await getButton(page, 'Add item').boundingBox()).y;
+  await startDrag(page, 'Title 1', footerTop);
+  await expect
+    .poll(async () => (await getRowTop(page, 'Title 1')) - (await getRowTop(page, 'Title 100')), {
+      timeout: 60_000,
+    })
+    .toBeGreaterThan(0);
+  await Promise.all([page.waitForResponse('**/order'), page.mouse.up()]);
+
+  const { data: items } = await owner.api.get(listPath);
+  expect(items.map(({ name }) => name)).toEqual([...names.slice(1), 'Title 1']);
+});
+
 test.describe('on a German device', () => {
   test.use({ locale: 'de-DE' });
 
@@ -75,7 +104,7 @@ test.describe('on a German device', () => {
     await openItemList(page, ['Loaf']);
     await getButton(page, /^Loaf/).click();
 
-    await getField(page, 'Price').fill('1.234');
+    await getField(page, 'Price (optional)').fill('1.234');
 
     await expect(getText(page, 'Shown as £1,234.00')).toBeVisible();
   });

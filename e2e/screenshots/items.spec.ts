@@ -1,6 +1,7 @@
 import { createOwner, getDemoOwner } from '../support/accounts';
 import { failRequests, getButton, getField, getText, openApp, test } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { chooseImageFile, createLogoFile } from '../support/imageFiles';
 
 const LONGEST_ITEM = {
   kind: 'service',
@@ -26,19 +27,20 @@ test('the first item', async ({ page }) => {
   await captureScreen(page, 'profiles-items/empty');
 
   await getButton(page, 'Add item').click();
-  await getField(page, 'Price').fill('1.234');
+  await getField(page, 'Price (optional)').fill('1.234');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'profiles-items-new/invalid');
 
   await getButton(page, /^Currency/).click();
   await captureScreen(page, 'profiles-items-new/currency-picker');
 
+  await getField(page, 'Search currencies').fill('doubloon');
+  await captureScreen(page, 'profiles-items-new/currency-no-match');
+
   await getButton(page, 'Close').click();
   await getField(page, 'Name').fill('Country loaf');
-  await getField(page, 'Price').fill('5,5');
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose image').click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await getField(page, 'Price (optional)').fill('5,5');
+  await chooseImageFile(page, await createLogoFile(page));
   await getText(page, 'Uploads when you save').waitFor();
   await failRequests(page, '**/api/v1/items/*/image');
   await getButton(page, 'Save').click();

@@ -29,6 +29,13 @@ test('page with the longest text and a changed address', async ({ page }) => {
   await captureScreen(page, 'profiles-pages-detail/address-changed');
 });
 
+test('deleting a page', async ({ page }) => {
+  await openPages(page, buildPages(['Our story']));
+  await getRow(page, 'Our story').click();
+  await getButton(page, 'Delete page').click();
+  await captureScreen(page, 'profiles-pages-detail/delete');
+});
+
 test('page whose address was taken on another device', async ({ page }) => {
   const owner = await openPages(page, []);
   await getButton(page, 'Add page').click();

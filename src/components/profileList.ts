@@ -44,6 +44,13 @@ interface PendingChange<Entry> {
 
 const comparePositions = (first: ListEntry, second: ListEntry) => first.position - second.position;
 
+/** Names the cause only when it is a change on another device, which the list is about to show. */
+function describeRollback(error: unknown): string {
+  const code = getErrorCode(error);
+  const isConflict = code === 'order_stale' || code === 'not_found';
+  return isConflict ? describeError(error) : i18n.t('lists.changeFailed');
+}
+
 /** The queries and writes of one ordered list of a profile. Call once, at module level. */
 export function createProfileList<
   Entry extends ListEntry,
@@ -83,12 +90,12 @@ export function createProfileList<
     return result;
   }
 
-  async function showWhilePending(change: PendingChange<Entry>, write: Promise<unknown>) {
+  async function applyOptimisticChange(change: PendingChange<Entry>, write: Promise<unknown>) {
     usePendingChanges.setState(({ changes }) => ({ changes: [...changes, change] }));
     try {
       await write;
     } catch (error) {
-      showToast(i18n.t('lists.changeFailed', { reason: describeError(error) }), 'error');
+      showToast(describeRollback(error), 'error');
     }
     usePendingChanges.setState(({ changes }) => ({
       changes: changes.filter((otherChange) => otherChange !== change),
@@ -141,7 +148,7 @@ export function createProfileList<
       entries.map((other) =>
         other.id === entry.id ? predictUpdate(other, update, entries) : other,
       );
-    return showWhilePending({ profileId: entry.profileId, apply }, updateEntry(entry, update));
+    return applyOptimisticChange({ profileId: entry.profileId, apply }, updateEntry(entry, update));
   }
 
   /** Shows the order of all entries at once. Never rejects: a failure rolls it back with a toast. */
@@ -155,7 +162,7 @@ export function createProfileList<
       const { data } = await config.reorder({ path: { id: profileId }, body: { orderedIds } });
       await updateCache(profileId, () => data);
     });
-    return showWhilePending({ profileId, apply }, write);
+    return applyOptimisticChange({ profileId, apply }, write);
   }
 
   return {

@@ -13,6 +13,7 @@ import { Text } from './Text';
 export interface SortableRowContent {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   /** Appears between the drag handle and the title, such as a thumbnail. */
   leading?: ReactNode;
   badge?: { label: string; tone?: Tone };
@@ -26,17 +27,17 @@ interface SortableRowProps extends SortableRowContent, AccessibilityProps {
   isDraggable: boolean;
 }
 
-/** Below this window width, divided by the font scale, the badge moves under the subtitle. */
-const MIN_INLINE_BADGE_WIDTH = 350;
-const CONTROL_INSET = sizes.touchTarget + spacing.xs;
+/** Below this window width, divided by the font scale, the badge stacks and the chevron is omitted. */
+const MIN_WIDE_LAYOUT_WIDTH = 350;
+export const CONTROL_INSET = sizes.touchTarget + spacing.xs;
 
 export function SortableRow(props: SortableRowProps) {
   const { title, subtitle, leading, badge, action, onPress, ...otherProps } = props;
-  const { hasDivider, isDraggable, ...accessibilityProps } = otherProps;
+  const { subtitleLineCount = 1, hasDivider, isDraggable, ...accessibilityProps } = otherProps;
   const colors = useColors();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
   const { activationAnimationProgress } = useItemContext();
   const activeStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.value }));
   return (
@@ -58,18 +59,23 @@ export function SortableRow(props: SortableRowProps) {
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="secondary" color="textMuted" align="left" numberOfLines={1}>
+              <Text
+                variant="secondary"
+                color="textMuted"
+                align="left"
+                numberOfLines={subtitleLineCount}
+              >
                 {subtitle}
               </Text>
             ) : null}
-            {badge && !isBadgeInline && (
+            {badge && !isWide && (
               <View style={styles.stackedBadge}>
                 <Badge {...badge} />
               </View>
             )}
           </View>
-          {badge && isBadgeInline && <Badge {...badge} />}
-          {!action && <Icon source={CaretRightIcon} size={16} color="textMuted" />}
+          {badge && isWide && <Badge {...badge} />}
+          {!action && isWide && <Icon source={CaretRightIcon} size={16} color="textMuted" />}
         </View>
       </TouchableRipple>
       {/* Siblings of the pressable, because screen readers skip a control inside another. */}

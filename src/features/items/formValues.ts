@@ -48,13 +48,14 @@ export function convertValuesToFields(values: ItemFormValues, currencies: Curren
   return { kind, name, description, priceMinor, currency: values.currency, visible };
 }
 
-/** The fields that differ from `savedItem`, so that another device's other changes stay in place. */
-export function pickChangedFields(fields: ItemFields, savedItem: Item): ItemUpdate {
-  const changedFields = Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== savedItem[name as keyof ItemFields]),
-  );
+/** `changedValues` comes from `pickChangedValues`; the update has their counterparts in `fields`. */
+export function buildItemUpdate(
+  changedValues: Partial<ItemFormValues>,
+  fields: ItemFields,
+): ItemUpdate {
+  const { kind, name, description, visible } = changedValues;
   // Minor units have no meaning without their currency, so the two are always sent together.
-  const isPriceChanged = 'priceMinor' in changedFields || 'currency' in changedFields;
-  const { priceMinor, currency } = fields;
-  return isPriceChanged ? { ...changedFields, priceMinor, currency } : changedFields;
+  const isPriceChanged = 'priceText' in changedValues || 'currency' in changedValues;
+  const price = isPriceChanged ? { priceMinor: fields.priceMinor, currency: fields.currency } : {};
+  return { kind, name, description, visible, ...price };
 }

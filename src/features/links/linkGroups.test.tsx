@@ -164,7 +164,7 @@ test('at 50 links, Add link is disabled and the limit is named', async () => {
   await openLinks(Array.from({ length: 50 }, (_, index) => ({ title: `Link ${index}` })));
 
   expect(getButton('Add link')).toBeDisabled();
-  expect(screen.getByText(/limit of 50/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Limit of 50 links/)).toBeOnTheScreen();
 });
 
 test('Retry loads links that failed, and keeps the bio being typed', async () => {

@@ -71,11 +71,20 @@ test('a slug taken on another device shows beside the field', async () => {
   expect(screen.getByText('Already in use. Choose another address.')).toBeOnTheScreen();
 });
 
-test('a new page is listed last and can be moved up', async () => {
+async function addPage(title) {
   await openPages('Add page');
-  await enterText('Title', 'Hours');
+  await enterText('Title', title);
   await pressButton('Save');
+}
+
+test('a new page is listed last', async () => {
+  await addPage('Hours');
+
   expect(listRowTitles()).toEqual(['Our story', 'Hours']);
+});
+
+test('"Move up" puts a page before the previous one', async () => {
+  await addPage('Hours');
 
   await moveRow('Hours', 'moveUp');
 

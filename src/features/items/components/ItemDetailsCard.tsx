@@ -2,6 +2,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { textRules, type Currency } from '@/api';
 import { FormTextField } from '@/components/FormTextField';
+import { normalizeText } from '@/lib/text';
 import { Card, SegmentedControl } from '@/ui';
 import type { ItemFormValues } from '../formValues';
 import { PriceFields } from './PriceFields';
@@ -17,6 +18,8 @@ const DESCRIPTION_MAX_HEIGHT = 216;
 export function ItemDetailsCard({ form, currencies }: ItemDetailsCardProps) {
   const { t } = useTranslation();
   const { field: kindField } = useController({ control: form.control, name: 'kind' });
+  const validateName = (name: string) =>
+    normalizeText(name, textRules.itemName) === '' ? t('items.nameRequired') : undefined;
   return (
     <Card>
       <SegmentedControl
@@ -29,6 +32,7 @@ export function ItemDetailsCard({ form, currencies }: ItemDetailsCardProps) {
         control={form.control}
         name="name"
         rule={textRules.itemName}
+        validate={validateName}
         label={t('items.name')}
         placeholder={t(`items.namePlaceholders.${kindField.value}`)}
         returnKeyType="next"

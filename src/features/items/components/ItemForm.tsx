@@ -9,14 +9,14 @@ import { DeleteEntryButton } from '@/components/DeleteEntryButton';
 import { FormImageField } from '@/components/FormImageField';
 import { FormScreen } from '@/components/FormScreen';
 import { useImageField } from '@/components/useImageField';
+import { pickChangedValues } from '@/lib/forms';
 import { useProfileId } from '@/lib/navigation';
-import { Card, ListGroup, Notice, ToggleRow } from '@/ui';
+import { Card, ListGroup, ToggleRow } from '@/ui';
 import { itemList } from '../api/itemList';
-import { convertValuesToFields, pickChangedFields, type ItemFormValues } from '../formValues';
+import { buildItemUpdate, convertValuesToFields, type ItemFormValues } from '../formValues';
 import { ItemDetailsCard } from './ItemDetailsCard';
 
 interface ItemFormProps {
-  title: string;
   /** Undefined for a new item. */
   item?: Item;
   defaultValues: ItemFormValues;
@@ -24,59 +24,78 @@ interface ItemFormProps {
   cachedAt?: number;
 }
 
-export function ItemForm({ title, item, defaultValues, currencies, cachedAt }: ItemFormProps) {
+export function ItemForm({ item, defaultValues, currencies, cachedAt }: ItemFormProps) {
   const { t } = useTranslation();
   const profileId = useProfileId();
   const [creationId] = useState(randomUUID);
-  // The item as this form last loaded or saved it.
-  const [savedItem, setSavedItem] = useState(item);
+  // Set once a save has stored the fields but not the image.
+  const [partiallySavedItem, setPartiallySavedItem] = useState<Item>();
+  const [hasImageSaveFailed, setHasImageSaveFailed] = useState(false);
+  const savedItem = item ?? partiallySavedItem;
   const [isDeleted, setIsDeleted] = useState(false);
   const form = useForm({ defaultValues });
   const imageField = useImageField(form, 'imageUrl');
   const { field: visibleField } = useController({ control: form.control, name: 'visible' });
 
-  async function saveFields(values: ItemFormValues): Promise<Item> {
+  function saveFields(values: ItemFormValues): Promise<Item> {
     const fields = convertValuesToFields(values, currencies);
-    const response = await (savedItem
-      ? itemList.updateEntry(savedItem, pickChangedFields(fields, savedItem))
-      : itemList.createEntry(profileId, { id: creationId, ...fields }));
-    setSavedItem({ ...response, ...fields });
-    return response;
+    return savedItem
+      ? itemList.updateEntry(savedItem, buildItemUpdate(pickChangedValues(form), fields))
+      : itemList.createEntry(profileId, { id: creationId, ...fields });
+  }
+
+  async function saveImage({ id }: Item) {
+    const response = await imageField.saveChange({
+      upload: (options) => uploadItemImage({ path: { id }, ...options }),
+      remove: () => deleteItemImage({ path: { id } }),
+    });
+    if (response) await itemList.cacheEntry(response.data);
   }
 
   // The fields go first, because the upload needs an existing item.
   async function saveItem(values: ItemFormValues) {
-    const path = { id: (await saveFields(values)).id };
-    const imageResponse = await imageField.saveChange({
-      upload: (options) => uploadItemImage({ path, ...options }),
-      remove: () => deleteItemImage({ path }),
-    });
-    if (imageResponse) await itemList.cacheEntry(imageResponse.data);
+    setHasImageSaveFailed(false);
+    const storedItem = await saveFields(values);
+    try {
+      await saveImage(storedItem);
+    } catch (error) {
+      setPartiallySavedItem(storedItem);
+      setHasImageSaveFailed(true);
+      // The fields are stored, so closing the form discards none of them.
+      form.reset(values);
+      throw error;
+    }
   }
 
   return (
     <FormScreen
-      title={title}
+      title={t(savedItem ? 'items.editTitle' : 'items.newTitle')}
       form={form}
       cachedAt={cachedAt}
       onSave={saveItem}
       saveLabel={imageField.hasUploadFailed ? t('common.retry') : undefined}
+      cancelLabel={partiallySavedItem && t('common.close')}
+      failureTitle={hasImageSaveFailed ? t('items.savedWithoutImage') : undefined}
       shouldClose={isDeleted}
       actions={
-        item && (
+        savedItem && (
           <DeleteEntryButton
             label={t('items.delete')}
-            name={item.name}
+            name={savedItem.name}
             message={t('items.deleteMessage')}
-            onDelete={() => itemList.deleteEntry(item)}
+            onDelete={() => itemList.deleteEntry(savedItem)}
             onDeleted={() => setIsDeleted(true)}
           />
         )
       }
     >
-      {imageField.hasUploadFailed && <Notice message={t('items.savedWithoutImage')} />}
       <Card>
-        <FormImageField field={imageField} label={t('items.image')} hint={t('items.imageHint')} />
+        <FormImageField
+          // The footer's notice reports a failed upload.
+          field={{ ...imageField, hasUploadFailed: false }}
+          label={t('items.image')}
+          hint={t('items.imageHint')}
+        />
       </Card>
       <ItemDetailsCard form={form} currencies={currencies} />
       <ListGroup>

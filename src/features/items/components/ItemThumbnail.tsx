@@ -6,7 +6,7 @@ import type { Item } from '@/api';
 import { createStylesHook, radii } from '@/theme';
 import { Icon } from '@/ui';
 
-const THUMBNAIL_SIZE = 48;
+export const THUMBNAIL_SIZE = 48;
 const kindIcons = { product: TagIcon, service: HandshakeIcon };
 
 /** The item's image, or the icon of its kind. */

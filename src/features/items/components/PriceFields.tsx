@@ -48,7 +48,6 @@ export function PriceFields({ control, currencies }: PriceFieldsProps) {
             name="priceText"
             validate={(text) => describePriceText(text, currency).error}
             label={t('items.price')}
-            placeholder={t('items.pricePlaceholder')}
             accessibilityHint={error ?? hint}
             // The error appears under both fields instead.
             error={undefined}

@@ -13,7 +13,7 @@ export type PriceViolation =
   | { code: 'ambiguous'; amount: string };
 
 /** A null `priceMinor` means that the item has no price. */
-export type PriceParseResult =
+type PriceParseResult =
   | { priceMinor: number | null; violation?: undefined }
   | { priceMinor?: undefined; violation: PriceViolation };
 

@@ -5,40 +5,47 @@ import { useTranslation } from 'react-i18next';
 import { limits, type Currency, type Item } from '@/api';
 import { AddEntryButton } from '@/components/AddEntryButton';
 import { DataScreen } from '@/components/DataScreen';
-import { QueryGate } from '@/components/QueryGate';
 import { i18n } from '@/i18n';
 import { navigateToProfile, useProfileId } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { SkeletonRows, StateView } from '@/ui';
+import { radii } from '@/theme';
+import { StateView } from '@/ui';
 import { SortableList } from '@/ui/SortableList';
 import type { SortableRowContent } from '@/ui/SortableRow';
-import { findCurrency, useCurrenciesQuery } from '../api/currencies';
+import { SortableSkeleton } from '@/ui/SortableSkeleton';
+import { findCurrency } from '../api/currencies';
 import { itemList } from '../api/itemList';
-import { ItemThumbnail } from '../components/ItemThumbnail';
+import { ItemsGate } from '../components/ItemsGate';
+import { ItemThumbnail, THUMBNAIL_SIZE } from '../components/ItemThumbnail';
 import { formatPrice } from '../price/formatPrice';
 
 interface ItemListProps {
-  profileId: string;
   items: Item[];
   currencies: Currency[];
   cachedAt: number;
 }
 
+function describeItem({ kind, priceMinor, currency: currencyCode }: Item, currencies: Currency[]) {
+  const currency = findCurrency(currencies, currencyCode);
+  const kindLabel = i18n.t(`items.kinds.${kind}`);
+  if (!currency || priceMinor === null) return kindLabel;
+  return `${kindLabel} · ${formatPrice(priceMinor, currency)}`;
+}
+
 function buildRowContent(item: Item, currencies: Currency[]): SortableRowContent {
-  const currency = findCurrency(currencies, item.currency);
-  const kindLabel = i18n.t(`items.kinds.${item.kind}`);
   return {
     title: item.name,
-    subtitle:
-      currency && item.priceMinor !== null ? formatPrice(item.priceMinor, currency) : kindLabel,
+    subtitle: describeItem(item, currencies),
+    subtitleLineCount: 3,
     leading: <ItemThumbnail item={item} />,
     badge: item.visible ? undefined : { label: i18n.t('items.hiddenBadge') },
     onPress: () => navigateToProfile(item.profileId, `items/${item.id}`),
   };
 }
 
-function ItemList({ profileId, items, currencies, cachedAt }: ItemListProps) {
+function ItemList({ items, currencies, cachedAt }: ItemListProps) {
   const { t } = useTranslation();
+  const profileId = useProfileId();
   const isOnline = useIsOnline();
   const getRowContent = useCallback(
     (item: Item) => buildRowContent(item, currencies),
@@ -65,7 +72,12 @@ function ItemList({ profileId, items, currencies, cachedAt }: ItemListProps) {
     <DataScreen
       {...screenProps}
       footer={
-        <AddEntryButton {...addAction} entryCount={items.length} limit={limits.itemsPerProfile} />
+        <AddEntryButton
+          {...addAction}
+          listName="items"
+          entryCount={items.length}
+          limit={limits.itemsPerProfile}
+        />
       }
     >
       <SortableList
@@ -77,21 +89,15 @@ function ItemList({ profileId, items, currencies, cachedAt }: ItemListProps) {
   );
 }
 
+const skeleton = (
+  <SortableSkeleton rowCount={5} leadingSize={THUMBNAIL_SIZE} leadingRadius={radii.small} />
+);
+
 export function ItemListScreen() {
   const { t } = useTranslation();
-  const profileId = useProfileId();
-  const { query, entries: items } = itemList.useEntries(profileId);
-  const currenciesQuery = useCurrenciesQuery();
-  const gateProps = { title: t('items.title'), skeleton: <SkeletonRows rowCount={5} /> };
   return (
-    <QueryGate query={query} {...gateProps}>
-      {() => (
-        <QueryGate query={currenciesQuery} {...gateProps}>
-          {(currencies) => (
-            <ItemList {...{ profileId, items, currencies }} cachedAt={query.dataUpdatedAt} />
-          )}
-        </QueryGate>
-      )}
-    </QueryGate>
+    <ItemsGate title={t('items.title')} skeleton={skeleton}>
+      {(data) => <ItemList {...data} />}
+    </ItemsGate>
   );
 }

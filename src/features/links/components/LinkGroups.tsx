@@ -114,6 +114,7 @@ export function LinkGroups() {
       <AddEntryButton
         variant="tonal"
         label={t('links.add')}
+        listName="links"
         entryCount={links.length}
         limit={limits.linksPerProfile}
         onPress={openNewLink}

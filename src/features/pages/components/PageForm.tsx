@@ -100,7 +100,6 @@ export function PageForm({ profile, page }: { profile: Profile; page?: Page }) {
           rule={textRules.pageBody}
           label={t('pages.body')}
           placeholder={t('pages.bodyPlaceholder')}
-          hint={t('pages.bodyHint')}
           maxHeight={BODY_MAX_HEIGHT}
         />
       </Card>

@@ -36,7 +36,7 @@ export function SlugField({ form, profileUrl, takenSlugs, onChangeText }: SlugFi
         name="slug"
         validate={validateSlug}
         label={t('pages.slug')}
-        placeholder={t('pages.slugPlaceholder')}
+        placeholder={t(savedSlug ? 'pages.slugExample' : 'pages.slugPlaceholder')}
         hint={`${removeUrlScheme(profileUrl)}/${currentSlug || '…'}`}
         leading={
           <Text color="textMuted" aria-hidden>
@@ -51,7 +51,9 @@ export function SlugField({ form, profileUrl, takenSlugs, onChangeText }: SlugFi
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('body')}
       />
-      {!!savedSlug && currentSlug !== savedSlug && <Notice message={t('pages.slugChanged')} />}
+      {!!savedSlug && currentSlug !== savedSlug && (
+        <Notice tone="warning" message={t('pages.slugChanged')} />
+      )}
     </>
   );
 }

@@ -7,8 +7,9 @@ import { DataScreen } from '@/components/DataScreen';
 import { QueryGate } from '@/components/QueryGate';
 import { navigateToProfile, useProfileId } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { IconCircle, SkeletonRows, StateView, Text } from '@/ui';
+import { IconCircle, StateView, Text } from '@/ui';
 import { SortableList } from '@/ui/SortableList';
+import { SortableSkeleton } from '@/ui/SortableSkeleton';
 import { pageList } from '../api/pageList';
 
 function getRowContent(page: Page) {
@@ -32,7 +33,7 @@ export function PageListScreen() {
   };
   const hasPages = pages.length > 0;
   return (
-    <QueryGate query={query} title={title} skeleton={<SkeletonRows />}>
+    <QueryGate query={query} title={title} skeleton={<SortableSkeleton rowCount={3} />}>
       {() => (
         <DataScreen
           title={title}
@@ -41,6 +42,7 @@ export function PageListScreen() {
             hasPages && (
               <AddEntryButton
                 {...addAction}
+                listName="pages"
                 entryCount={pages.length}
                 limit={limits.pagesPerProfile}
               />
