@@ -14,18 +14,17 @@ async function openLinks(page, titles, profileFields = {}) {
   const owner = await createOwner(profileFields);
   await createEntries(owner.api, `${owner.profilePath}/links`, buildLinks(titles));
   await openApp(page, owner, `${owner.profilePath}/bio`);
-  await getButton(page, 'Add link').waitFor();
+  await getButton(page, 'Add').waitFor();
   return owner;
 }
 
 async function fillNewLink(page, title, url) {
-  await getButton(page, 'Add link').click();
+  await getButton(page, 'Add').click();
   await getField(page, 'Title').fill(title);
   await getField(page, 'Web address').fill(url);
 }
 
-const openPublicPage = (page, { profile }) =>
-  page.goto(`${process.env.E2E_SITE_URL}/${profile.handle}`);
+const openPublicPage = (page, { profile }) => page.goto(profile.publicUrl);
 const getPublicLinks = (page) => page.getByRole('navigation', { name: 'Links' }).getByRole('link');
 const getRowTop = async (page, title) => (await getRow(page, title).boundingBox()).y;
 

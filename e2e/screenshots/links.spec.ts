@@ -43,7 +43,7 @@ const linksByStateName = {
 for (const [stateName, links] of Object.entries(linksByStateName)) {
   test(stateName, async ({ page }) => {
     await openLinks(page, links);
-    await getButton(page, 'Add link').waitFor();
+    await getButton(page, 'Add').waitFor();
     await captureScreen(page, `profiles-bio/${stateName}`);
   });
 }

@@ -37,6 +37,7 @@ test('a new link is saved with https and appears in the list', async () => {
 
 test.each([
   ['hello@bakery.example', /email address won't work. Put it in your bio/],
+  ['www,bakery.example', /can't contain a comma/],
   ['javascript:alert(1)', /starts with https:\/\//],
   ['https://hello@bakery.example', /can't contain a user name/],
 ])('the address %s is refused with its reason', async (url, expectedMessage) => {
@@ -47,6 +48,20 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(app.listRequests(/^POST/)).toEqual([]);
+});
+
+test('a new link without dates has no status badge', async () => {
+  await openForm('Add');
+
+  expect(screen.queryByText('Live')).not.toBeOnTheScreen();
+});
+
+test('a new link with a start shows its status', async () => {
+  await openForm('Add');
+
+  await selectInstant(/^Start,/, START);
+
+  expect(screen.getByText('Scheduled')).toBeOnTheScreen();
 });
 
 test('a retried create repeats its id', async () => {

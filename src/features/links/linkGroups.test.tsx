@@ -155,6 +155,7 @@ test('offline, links can be neither added, starred nor moved', async () => {
 
   await app.setSwitches({ isOffline: true });
 
+  expect(getButton('Add')).toBeDisabled();
   expect(getButton('Add link')).toBeDisabled();
   expect(getButton('Star A')).toBeDisabled();
   expect(listActionLabels('B')).toEqual([]);
@@ -163,6 +164,7 @@ test('offline, links can be neither added, starred nor moved', async () => {
 test('at 50 links, Add link is disabled and the limit is named', async () => {
   await openLinks(Array.from({ length: 50 }, (_, index) => ({ title: `Link ${index}` })));
 
+  expect(getButton('Add')).toBeDisabled();
   expect(getButton('Add link')).toBeDisabled();
   expect(screen.getByText(/^Limit of 50 links/)).toBeOnTheScreen();
 });

@@ -3,12 +3,17 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits, textRules } from '@/api';
 import { FormTextField } from '@/components/FormTextField';
-import { Card, ToggleRow } from '@/ui';
+import { Card, SkeletonFields, SkeletonRows, ToggleRow } from '@/ui';
 import type { LinkFormValues } from '../formValues';
 import { findUrlInputViolation } from '../url';
 import { ScheduleCard } from './ScheduleCard';
 
-export function LinkFields({ form }: { form: UseFormReturn<LinkFormValues> }) {
+interface LinkFieldsProps {
+  form: UseFormReturn<LinkFormValues>;
+  isNewLink?: boolean;
+}
+
+export function LinkFields({ form, isNewLink = false }: LinkFieldsProps) {
   const { t } = useTranslation();
 
   function validateUrl(input: string) {
@@ -26,6 +31,7 @@ export function LinkFields({ form }: { form: UseFormReturn<LinkFormValues> }) {
           rule={textRules.linkTitle}
           label={t('links.title')}
           placeholder={t('links.titlePlaceholder')}
+          isWrapping
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('url')}
@@ -58,7 +64,17 @@ export function LinkFields({ form }: { form: UseFormReturn<LinkFormValues> }) {
           )}
         />
       </Card>
-      <ScheduleCard form={form} />
+      <ScheduleCard form={form} isNewLink={isNewLink} />
+    </>
+  );
+}
+
+export function LinkFieldsSkeleton() {
+  return (
+    <>
+      <SkeletonFields />
+      <SkeletonRows rowCount={1} />
+      <SkeletonFields />
     </>
   );
 }

@@ -1,19 +1,20 @@
-import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
-import { useCallback } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits, type Link } from '@/api';
 import { AddEntryButton } from '@/components/AddEntryButton';
 import { navigateToProfile, useProfileId } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { Card, IconButton, playLightHaptic, SectionTitle, StateView } from '@/ui';
+import { Button, IconButton, playLightHaptic } from '@/ui';
 import { SortableList } from '@/ui/SortableList';
 import { linkList } from '../api/linkList';
 import { getLinkSubtitle, getStatusBadge } from '../describeLink';
 import { useScheduleClock } from '../hooks/useScheduleClock';
 import { getLinkStatus } from '../status';
+import { EmptyLinksCard } from './EmptyLinksCard';
 import { LinksPlaceholder } from './LinksPlaceholder';
+import { SectionHeader } from './SectionHeader';
 
 function StarButton({ link }: { link: Link }) {
   const { t } = useTranslation();
@@ -47,17 +48,18 @@ function buildRowContent(link: Link, nowMs: number) {
 
 interface LinkGroupProps {
   title: string;
+  action?: ReactNode;
   links: Link[];
   onReorder: (orderedIds: string[]) => void;
 }
 
-function LinkGroup({ title, links, onReorder }: LinkGroupProps) {
+function LinkGroup({ title, action, links, onReorder }: LinkGroupProps) {
   const nowMs = useScheduleClock(links);
   const getRowContent = useCallback((link: Link) => buildRowContent(link, nowMs), [nowMs]);
   if (links.length === 0) return null;
   return (
     <>
-      <SectionTitle>{title}</SectionTitle>
+      <SectionHeader title={title} action={action} />
       <SortableList entries={links} getRowContent={getRowContent} onReorder={onReorder} />
     </>
   );
@@ -73,24 +75,22 @@ export function LinkGroups() {
   const { query, entries: links } = linkList.useEntries(profileId);
   const openNewLink = () => navigateToProfile(profileId, 'links/new');
   if (!query.data) return <LinksPlaceholder query={query} />;
+
+  const addButton = (
+    <Button
+      variant="tonal"
+      isCompact
+      icon={PlusIcon}
+      label={t('links.addShort')}
+      onPress={openNewLink}
+      isDisabled={!isOnline || links.length >= limits.linksPerProfile}
+    />
+  );
   if (links.length === 0) {
     return (
       <>
-        <SectionTitle>{t('links.heading')}</SectionTitle>
-        <Card isFlush>
-          <StateView
-            icon={LinkSimpleIcon}
-            title={t('links.emptyTitle')}
-            message={t('links.emptyMessage')}
-            action={{
-              label: t('links.add'),
-              icon: PlusIcon,
-              variant: 'tonal',
-              onPress: openNewLink,
-              isDisabled: !isOnline,
-            }}
-          />
-        </Card>
+        <SectionHeader title={t('links.heading')} action={addButton} />
+        <EmptyLinksCard />
       </>
     );
   }
@@ -103,11 +103,13 @@ export function LinkGroups() {
     <>
       <LinkGroup
         title={t('links.starredGroup')}
+        action={addButton}
         links={starredLinks}
         onReorder={(starredIds) => saveOrder(starredIds, getIds(otherLinks))}
       />
       <LinkGroup
         title={t(starredLinks.length > 0 ? 'links.otherGroup' : 'links.heading')}
+        action={starredLinks.length === 0 && addButton}
         links={otherLinks}
         onReorder={(otherIds) => saveOrder(getIds(starredLinks), otherIds)}
       />

@@ -13,7 +13,12 @@ import { DateTimeField } from './DateTimeField';
 
 const getNextFullHour = () => dayjs().add(1, 'hour').startOf('hour');
 
-export function ScheduleCard({ form }: { form: UseFormReturn<LinkFormValues> }) {
+interface ScheduleCardProps {
+  form: UseFormReturn<LinkFormValues>;
+  isNewLink: boolean;
+}
+
+export function ScheduleCard({ form, isNewLink }: ScheduleCardProps) {
   const { t } = useTranslation();
   const start = useController({ control: form.control, name: 'startsAt' });
   const end = useController({
@@ -25,6 +30,7 @@ export function ScheduleCard({ form }: { form: UseFormReturn<LinkFormValues> }) 
   });
   const schedule = { startsAt: start.field.value, endsAt: end.field.value };
   const status = getLinkStatus(schedule, useScheduleClock([schedule]));
+  const hasStatus = !isNewLink || schedule.startsAt !== null || schedule.endsAt !== null;
   const hintKey = status === 'live' && schedule.endsAt ? 'liveUntilEnd' : status;
 
   function changeInstant(name: 'startsAt' | 'endsAt', value: string | null) {
@@ -39,7 +45,7 @@ export function ScheduleCard({ form }: { form: UseFormReturn<LinkFormValues> }) 
           <Text role="heading" variant="headline">
             {t('links.schedule')}
           </Text>
-          <Badge {...getStatusBadge(status)} />
+          {hasStatus && <Badge {...getStatusBadge(status)} />}
         </View>
         <Text variant="secondary" color="textMuted">
           {t(`links.scheduleHint.${hintKey}`)}

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useProfileQuery } from '@/api/profileCache';
 import { FormScreen } from '@/components/FormScreen';
 import { QueryGate } from '@/components/QueryGate';
-import { SkeletonFields } from '@/ui';
 import { linkList } from '../api/linkList';
-import { LinkFields } from '../components/LinkFields';
+import { LinkFields, LinkFieldsSkeleton } from '../components/LinkFields';
 import { getLinkFormValues } from '../formValues';
 import { addUrlScheme } from '../url';
 
@@ -24,7 +23,7 @@ function NewLinkForm({ profileId }: { profileId: string }) {
         linkList.createEntry(profileId, { ...values, id, url: addUrlScheme(values.url) })
       }
     >
-      <LinkFields form={form} />
+      <LinkFields form={form} isNewLink />
     </FormScreen>
   );
 }
@@ -32,7 +31,11 @@ function NewLinkForm({ profileId }: { profileId: string }) {
 export function NewLinkScreen() {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useProfileQuery()} title={t('links.newTitle')} skeleton={<SkeletonFields />}>
+    <QueryGate
+      query={useProfileQuery()}
+      title={t('links.newTitle')}
+      skeleton={<LinkFieldsSkeleton />}
+    >
       {(profile) => <NewLinkForm profileId={profile.id} />}
     </QueryGate>
   );
