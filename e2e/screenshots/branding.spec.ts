@@ -1,5 +1,13 @@
 import { createOwner, createUniqueName } from '../support/accounts';
-import { failRequests, getButton, goOffline, openApp, stallRequests, test } from '../support/app';
+import {
+  failRequests,
+  getButton,
+  getField,
+  goOffline,
+  openApp,
+  stallRequests,
+  test,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
 import { chooseImageFile, createLogoFile } from '../support/imageFiles';
 import { createOwnerWithContent } from '../support/publicPage';
@@ -29,6 +37,18 @@ test('logo', async ({ page }) => {
   await stallRequests(page, '**/logo');
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'profiles-identity/logo-uploading');
+});
+
+test('longest tagline, after only the logo was saved', async ({ page }) => {
+  const owner = await createOwner();
+  await openApp(page, owner, `${owner.profilePath}/identity`);
+  await chooseImageFile(page, await createLogoFile(page));
+  await page.getByText('Uploads when you save').waitFor();
+  await getField(page, 'Tagline').fill(''.padEnd(100, 'Slow-fermented sourdough. '));
+  await failRequests(page, `**/api/v1${owner.profilePath}`);
+  await getButton(page, 'Save').click();
+  await page.getByText('Logo saved').waitFor();
+  await captureScreen(page, 'profiles-identity/only-logo-saved');
 });
 
 test('appearance with links', async ({ page }) => {

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pickSquareImage } from '@/lib/squareImage';
-import { createStylesHook, radii, spacing } from '@/theme';
-import { Button, Icon, Text, useAnnouncement } from '@/ui';
+import { createStylesHook, radii, sizes, spacing } from '@/theme';
+import { Button, Icon, SkeletonBlock, Text, useAnnouncement } from '@/ui';
 import { LOGO_RADIUS_RATIO } from './ProfileLogo';
 import type { ImageField } from './useImageField';
 
@@ -111,6 +111,24 @@ export function FormImageField({ field, label, hint, placeholder }: FormImageFie
   );
 }
 
+export function ImageFieldSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock
+        width={IMAGE_FIELD_SIZE}
+        height={IMAGE_FIELD_SIZE}
+        radius={IMAGE_FIELD_SIZE * LOGO_RADIUS_RATIO}
+      />
+      <View style={styles.skeletonTexts}>
+        <SkeletonBlock width="25%" />
+        <SkeletonBlock width="75%" height={12} />
+        <SkeletonBlock width={120} height={sizes.compactButton} />
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tile: {
@@ -124,6 +142,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   image: { position: 'absolute', inset: 0, backgroundColor: colors.toggleThumb },
   texts: { flex: 1, gap: 2 },
+  skeletonTexts: { flex: 1, gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 6, gap: 2 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   progressTrack: {

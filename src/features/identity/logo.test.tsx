@@ -74,7 +74,7 @@ test('a failed upload leaves the profile unchanged', async () => {
   await enterText('Tagline', 'Baked daily');
   await pressButton('Save');
 
-  expect(screen.getByText(/didn't upload/)).toBeOnTheScreen();
+  expect(screen.getByText('Not uploaded')).toBeOnTheScreen();
   expect(profile).toMatchObject({ logoUrl: OLD_LOGO_URL, tagline: '' });
 });
 
@@ -89,6 +89,26 @@ test('Retry completes a save whose upload failed', async () => {
   await pressButton('Retry');
 
   expect(profile).toMatchObject({ logoUrl: RESIZED_IMAGE_URI, tagline: 'Baked daily' });
+});
+
+test('a failed update after the upload reports that the logo is saved', async () => {
+  const { app } = await openIdentityWithLogo();
+  app.failRequests(/PATCH/);
+
+  await pressButton('Change');
+  await enterText('Tagline', 'Baked daily');
+  await pressButton('Save');
+
+  expect(screen.getByText('Logo saved, but not name and tagline')).toBeOnTheScreen();
+});
+
+test('changing only the logo sends no profile update', async () => {
+  const { app } = await openIdentityWithLogo();
+
+  await pressButton('Change');
+  await pressButton('Save');
+
+  expect(app.listRequests(/PATCH/)).toEqual([]);
 });
 
 test('a second Save does not repeat an upload that succeeded', async () => {

@@ -6,6 +6,6 @@ export const images = {
   pendingRemoval: 'Removed when you save',
   uploading: 'Uploading',
   uploadProgress: 'Uploading {{percent}}%',
-  uploadFailed: "This image didn't upload. Tap Retry.",
+  uploadFailed: 'Not uploaded',
   unreadable: "That image can't be opened. Choose another.",
 } as const;

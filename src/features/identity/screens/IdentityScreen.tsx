@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deleteLogo, textRules, uploadLogo, type Profile } from '@/api';
 import { patchCachedProfile, useProfileQuery, useUpdateProfile } from '@/api/profileCache';
-import { FormImageField, IMAGE_FIELD_SIZE } from '@/components/FormImageField';
+import { FormImageField, IMAGE_FIELD_SIZE, ImageFieldSkeleton } from '@/components/FormImageField';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { ProfileLogo } from '@/components/ProfileLogo';
@@ -11,7 +12,7 @@ import { QueryGate } from '@/components/QueryGate';
 import { useImageField } from '@/components/useImageField';
 import { pickChangedValues } from '@/lib/forms';
 import { normalizeText } from '@/lib/text';
-import { Card, Notice, SkeletonFields, SkeletonRows } from '@/ui';
+import { Card, Notice, SkeletonFields } from '@/ui';
 
 function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: number }) {
   const { t } = useTranslation();
@@ -25,6 +26,8 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
     },
   });
   const logoField = useImageField(form, 'logoUrl');
+  const [hasSavedLogo, setHasSavedLogo] = useState(false);
+  const isCurrentLogoSaved = hasSavedLogo && !logoField.isChanged;
   const publishLabel = isPublishing ? t('identity.saveAndPublish') : undefined;
 
   function validateDisplayName(displayName: string) {
@@ -40,8 +43,12 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
       upload: (options) => uploadLogo({ path, ...options }),
       remove: () => deleteLogo({ path }),
     });
-    if (logoResponse) await patchCachedProfile(profile.id, { logoUrl: logoResponse.data.logoUrl });
+    if (logoResponse) {
+      setHasSavedLogo(true);
+      await patchCachedProfile(profile.id, { logoUrl: logoResponse.data.logoUrl });
+    }
     const { displayName, tagline } = pickChangedValues(form);
+    if (displayName === undefined && tagline === undefined && !isPublishing) return;
     await update.mutateAsync({ displayName, tagline, status: isPublishing ? 'live' : undefined });
   }
 
@@ -52,6 +59,8 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
       cachedAt={cachedAt}
       onSave={saveIdentity}
       saveLabel={logoField.hasUploadFailed ? t('common.retry') : publishLabel}
+      failureTitle={isCurrentLogoSaved ? t('identity.onlyLogoSaved') : undefined}
+      cancelLabel={hasSavedLogo ? t('common.close') : undefined}
       savedMessage={isPublishing ? t('profiles.dashboard.publishedToast') : undefined}
     >
       {isPublishing && <Notice message={t('identity.publishNotice')} />}
@@ -85,6 +94,7 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
           rule={textRules.tagline}
           label={t('identity.tagline')}
           placeholder={t('identity.taglinePlaceholder')}
+          isWrapping
           returnKeyType="done"
         />
       </Card>
@@ -94,7 +104,9 @@ function IdentityForm({ profile, cachedAt }: { profile: Profile; cachedAt: numbe
 
 const skeleton = (
   <>
-    <SkeletonRows rowCount={1} />
+    <Card>
+      <ImageFieldSkeleton />
+    </Card>
     <SkeletonFields />
   </>
 );
