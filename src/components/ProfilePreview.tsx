@@ -8,8 +8,13 @@ import { radii, spacing } from '@/theme';
 import { AwningStripes, Text } from '@/ui';
 import { LOGO_RADIUS_RATIO, ProfileLogo } from './ProfileLogo';
 
-const LOGO_SIZE = 72;
 const LOGO_RING_WIDTH = 4;
+
+const layouts = {
+  full: { stripeHeight: 84, logoSize: 72, logoOverlap: 46, paddingBottom: spacing.xl },
+  compact: { stripeHeight: 64, logoSize: 72, logoOverlap: 46, paddingBottom: spacing.xl },
+  minimal: { stripeHeight: 32, logoSize: 32, logoOverlap: 26, paddingBottom: spacing.md },
+};
 
 export function findPageColors(
   options: AppearanceOptions,
@@ -43,47 +48,53 @@ function BioLine({ line, colors }: { line: string; colors: PageColors }) {
 }
 
 interface ProfilePreviewProps extends PropsWithChildren {
-  /** `bio` must be normalised. */
+  /** `bio` must be normalized. */
   profile: Profile;
   options: AppearanceOptions;
-  /** Omits the bio and truncates the name and tagline, so that `children` stay in view. */
-  isCompact?: boolean;
+  /** `compact` omits the bio and truncates the name and tagline; `minimal` omits the tagline too. */
+  size?: keyof typeof layouts;
 }
 
 /** The top of the public page, drawn natively. `children` follow the bio. */
-export function ProfilePreview({ profile, options, isCompact, children }: ProfilePreviewProps) {
+export function ProfilePreview({ profile, options, size = 'full', children }: ProfilePreviewProps) {
   const colors = findPageColors(options, profile);
-  const lineCount = isCompact ? 1 : undefined;
+  const { stripeHeight, logoSize, logoOverlap, paddingBottom } = layouts[size];
+  const lineCount = size === 'full' ? undefined : 1;
+  const logoRingStyle = {
+    marginTop: -logoOverlap,
+    borderRadius: logoSize * LOGO_RADIUS_RATIO + LOGO_RING_WIDTH,
+    backgroundColor: colors.backgroundTop,
+  };
   return (
     <LinearGradient
       colors={[colors.backgroundTop, colors.backgroundBottom]}
       style={[styles.page, { borderColor: colors.border }]}
     >
       <AwningStripes
-        height={isCompact ? 64 : 84}
+        height={stripeHeight}
         stripeCount={9}
         color={colors.stripe}
         alternateColor={colors.stripeAlternate}
       />
-      <View style={styles.content}>
-        <View style={[styles.logoRing, { backgroundColor: colors.backgroundTop }]}>
+      <View style={[styles.content, { paddingBottom }]}>
+        <View style={[styles.logoRing, logoRingStyle]}>
           <ProfileLogo
             profile={profile}
-            size={LOGO_SIZE}
+            size={logoSize}
             fillColor={colors.emphasis}
             initialColor={colors.onEmphasis}
             backdropColor={colors.surface}
           />
         </View>
         <Text
-          variant="title"
+          variant={size === 'minimal' ? 'headline' : 'title'}
           align="center"
           numberOfLines={lineCount}
           style={{ color: colors.text }}
         >
           {getProfileName(profile)}
         </Text>
-        {profile.tagline ? (
+        {profile.tagline && size !== 'minimal' ? (
           <Text
             variant="secondary"
             align="center"
@@ -93,7 +104,7 @@ export function ProfilePreview({ profile, options, isCompact, children }: Profil
             {profile.tagline}
           </Text>
         ) : null}
-        {profile.bio && !isCompact ? (
+        {profile.bio && size === 'full' ? (
           <View style={styles.bio}>
             {profile.bio.split('\n').map((line, index) => (
               <BioLine key={index} line={line} colors={colors} />
@@ -108,13 +119,11 @@ export function ProfilePreview({ profile, options, isCompact, children }: Profil
 
 const styles = StyleSheet.create({
   page: { overflow: 'hidden', borderRadius: radii.card, borderWidth: StyleSheet.hairlineWidth },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.lg },
   logoRing: {
     alignSelf: 'center',
-    marginTop: -46,
     marginBottom: spacing.xs,
     padding: LOGO_RING_WIDTH,
-    borderRadius: LOGO_SIZE * LOGO_RADIUS_RATIO + LOGO_RING_WIDTH,
   },
   bio: { marginTop: 10 },
   bioLine: { minHeight: 22, lineHeight: 22, overflow: 'hidden' },

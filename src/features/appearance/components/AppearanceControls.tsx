@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AppearanceOptions, ButtonShape, Theme } from '@/api';
 import { spacing } from '@/theme';
-import { SegmentedControl, Text } from '@/ui';
+import { SegmentedControl, SkeletonBlock, Text } from '@/ui';
 import { findAccentLabel, type Appearance } from '../describeAppearance';
 import { AccentPicker } from './AccentPicker';
 
@@ -68,8 +68,18 @@ export function AppearanceControls({ options, appearance, onChange }: Appearance
   );
 }
 
+export function AppearanceControlsSkeleton() {
+  return Array.from({ length: 3 }, (_, index) => (
+    <View key={index} style={styles.skeletonControl}>
+      <SkeletonBlock width="25%" />
+      <SkeletonBlock height={38} />
+    </View>
+  ));
+}
+
 const styles = StyleSheet.create({
   control: { gap: 6 },
+  skeletonControl: { gap: spacing.sm, paddingTop: spacing.xs },
   labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

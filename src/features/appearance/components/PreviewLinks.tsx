@@ -8,7 +8,6 @@ import { findPageColors } from '@/components/ProfilePreview';
 import { spacing } from '@/theme';
 import { Text } from '@/ui';
 
-const MAX_LINK_COUNT = 3;
 const BUTTON_HEIGHT = 40;
 /** The height of the public page's buttons, to which `buttonRadii` refers. */
 const PAGE_BUTTON_HEIGHT = 56;
@@ -19,10 +18,11 @@ export interface PreviewLinksProps {
   options: AppearanceOptions;
   /** The route passes this in, since the rule belongs to the links feature. */
   isLinkLive: (link: Link) => boolean;
+  maxLinkCount: number;
 }
 
 /** The first links of the public page, or samples while it has none. */
-export function PreviewLinks({ profile, options, isLinkLive }: PreviewLinksProps) {
+export function PreviewLinks({ profile, options, isLinkLive, maxLinkCount }: PreviewLinksProps) {
   const { t } = useTranslation();
   const { data: allLinks = [] } = useQuery(listLinksOptions({ path: { id: profile.id } }));
   const liveLinks = allLinks.filter(isLinkLive);
@@ -30,7 +30,7 @@ export function PreviewLinks({ profile, options, isLinkLive }: PreviewLinksProps
     { title: t('appearance.sampleStarredLink'), starred: true },
     { title: t('appearance.sampleLink'), starred: false },
   ];
-  const links = liveLinks.length > 0 ? liveLinks.slice(0, MAX_LINK_COUNT) : sampleLinks;
+  const links = (liveLinks.length > 0 ? liveLinks : sampleLinks).slice(0, maxLinkCount);
   const colors = findPageColors(options, profile);
   const borderRadius =
     (options.buttonRadii[profile.buttonShape] * BUTTON_HEIGHT) / PAGE_BUTTON_HEIGHT;

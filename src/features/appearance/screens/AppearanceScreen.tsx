@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getAppearanceOptionsOptions } from '@/api';
 import { useProfileQuery, useUpdateProfile } from '@/api/profileCache';
 import { FormScreen } from '@/components/FormScreen';
@@ -9,14 +9,24 @@ import { ProfilePreview } from '@/components/ProfilePreview';
 import { QueryGate } from '@/components/QueryGate';
 import { pickChangedValues } from '@/lib/forms';
 import { radii } from '@/theme';
-import { SkeletonBlock, SkeletonFields } from '@/ui';
-import { AppearanceControls } from '../components/AppearanceControls';
+import { SkeletonBlock } from '@/ui';
+import { AppearanceControls, AppearanceControlsSkeleton } from '../components/AppearanceControls';
 import { PreviewLinks, type PreviewLinksProps } from '../components/PreviewLinks';
 import { describeAppearance, type Appearance } from '../describeAppearance';
 
-function AppearanceForm(props: PreviewLinksProps & { cachedAt: number }) {
+/** In a shorter window, the compact preview would push the controls off screen. */
+const COMPACT_PREVIEW_MIN_WINDOW_HEIGHT = 750;
+
+function usePreviewLayout() {
+  return useWindowDimensions().height >= COMPACT_PREVIEW_MIN_WINDOW_HEIGHT
+    ? ({ size: 'compact', maxLinkCount: 3, skeletonHeight: 320 } as const)
+    : ({ size: 'minimal', maxLinkCount: 1, skeletonHeight: 138 } as const);
+}
+
+function AppearanceForm(props: Omit<PreviewLinksProps, 'maxLinkCount'> & { cachedAt: number }) {
   const { profile, options, isLinkLive, cachedAt } = props;
   const { t } = useTranslation();
+  const { size, maxLinkCount } = usePreviewLayout();
   const update = useUpdateProfile(profile.id);
   const { theme, accent, buttonShape } = profile;
   const form = useForm<Appearance>({ defaultValues: { theme, accent, buttonShape } });
@@ -30,8 +40,13 @@ function AppearanceForm(props: PreviewLinksProps & { cachedAt: number }) {
       onSave={() => update.mutateAsync(pickChangedValues(form))}
     >
       <View accessible role="img" aria-label={t('appearance.previewLabel', { summary })}>
-        <ProfilePreview profile={previewProfile} options={options} isCompact>
-          <PreviewLinks profile={previewProfile} options={options} isLinkLive={isLinkLive} />
+        <ProfilePreview profile={previewProfile} options={options} size={size}>
+          <PreviewLinks
+            profile={previewProfile}
+            options={options}
+            isLinkLive={isLinkLive}
+            maxLinkCount={maxLinkCount}
+          />
         </ProfilePreview>
       </View>
       <AppearanceControls
@@ -43,18 +58,21 @@ function AppearanceForm(props: PreviewLinksProps & { cachedAt: number }) {
   );
 }
 
-const skeleton = (
-  <>
-    <SkeletonBlock height={300} radius={radii.card} />
-    <SkeletonFields fieldCount={3} />
-  </>
-);
+function AppearanceSkeleton() {
+  const { skeletonHeight } = usePreviewLayout();
+  return (
+    <>
+      <SkeletonBlock height={skeletonHeight} radius={radii.card} />
+      <AppearanceControlsSkeleton />
+    </>
+  );
+}
 
 export function AppearanceScreen({ isLinkLive }: Pick<PreviewLinksProps, 'isLinkLive'>) {
   const { t } = useTranslation();
   const profileQuery = useProfileQuery();
   const optionsQuery = useQuery(getAppearanceOptionsOptions());
-  const gateProps = { title: t('appearance.title'), skeleton };
+  const gateProps = { title: t('appearance.title'), skeleton: <AppearanceSkeleton /> };
   return (
     <QueryGate query={profileQuery} {...gateProps}>
       {(profile) => (
