@@ -7,6 +7,11 @@ import { createOwnerWithContent } from '../support/publicPage';
 
 const getPreviewFrame = (page) => page.getByTitle('Your public page').contentFrame();
 
+function decodeQrPng(png) {
+  const { data, width, height } = PNG.sync.read(png);
+  return decodeQrCode(new Uint8ClampedArray(data), width, height)?.data;
+}
+
 async function getEventCount({ api, profilePath }, metric) {
   const { data } = await api.get(`${profilePath}/analytics`, { params: { range: '7d', metric } });
   return data.totalCount;
@@ -43,10 +48,18 @@ test('the shared QR image decodes to the public URL', async ({ page }) => {
   const download = page.waitForEvent('download');
   await getButton(page, 'Share QR image').click();
 
-  const { data, width, height } = PNG.sync.read(await readFile(await (await download).path()));
-  expect(decodeQrCode(new Uint8ClampedArray(data), width, height)?.data).toBe(
-    owner.profile.publicUrl,
-  );
+  const png = await readFile(await (await download).path());
+  expect(decodeQrPng(png)).toBe(owner.profile.publicUrl);
+});
+
+test('the QR code on a small screen decodes to the public URL', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const owner = await createOwner();
+  await openApp(page, owner, owner.profilePath);
+
+  await getButton(page, 'Share').click();
+
+  await expect.poll(async () => decodeQrPng(await page.screenshot())).toBe(owner.profile.publicUrl);
 });
 
 test('the preview records no view and no click', async ({ page, context }) => {

@@ -2,21 +2,22 @@ import { setStringAsync } from 'expo-clipboard';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
-import { useRef } from 'react';
+import { useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Profile } from '@/api';
-import { removeUrlScheme } from '@/lib/profiles';
+import { getProfileName, removeUrlScheme } from '@/lib/profiles';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { getServices } from '@/services';
-import { createStylesHook, radii, spacing } from '@/theme';
-import { Button, playLightHaptic, Sheet, showToast, StateView, Text } from '@/ui';
+import { createStylesHook, radii, spacing, useColors } from '@/theme';
+import { AwningStripes, Button, playLightHaptic, Sheet, showToast, StateView, Text } from '@/ui';
 import { OfflineBanner } from './OfflineBanner';
+import { ProfileLogo } from './ProfileLogo';
 import { QrCode, type QrCodeHandle } from './QrCode';
 import { usePublishing } from './usePublishing';
 
 const QR_CODE_MAX_SIZE = 240;
-const QR_CODE_WINDOW_HEIGHT_RATIO = 0.33;
+const QR_CODE_WINDOW_HEIGHT_RATIO = 0.25;
 
 interface ShareSheetProps {
   profile: Profile;
@@ -24,7 +25,7 @@ interface ShareSheetProps {
   onClose: () => void;
 }
 
-function PublishPrompt({ profile, onClose }: Omit<ShareSheetProps, 'isOpen'>) {
+function PublishButton({ profile, onClose }: Omit<ShareSheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { setIsPublished, pendingStatus } = usePublishing(profile);
@@ -36,24 +37,59 @@ function PublishPrompt({ profile, onClose }: Omit<ShareSheetProps, 'isOpen'>) {
   }
 
   return (
+    <Button
+      label={t('sharing.publish')}
+      onPress={publishProfile}
+      isBusy={!!pendingStatus}
+      isDisabled={!isOnline}
+    />
+  );
+}
+
+function DraftExplanation() {
+  const { t } = useTranslation();
+  return (
     <>
       <OfflineBanner />
       <StateView
         icon={QrCodeIcon}
         title={t('sharing.draftTitle')}
         message={t('sharing.draftMessage')}
-        action={{
-          label: t('sharing.publish'),
-          onPress: publishProfile,
-          isBusy: !!pendingStatus,
-          isDisabled: !isOnline,
-        }}
       />
     </>
   );
 }
 
-function ShareOptions({ profile: { publicUrl, handle } }: { profile: Profile }) {
+/** Frames `children` with the profile's accent, logo and name. */
+function ProfileQrCard({ profile, children }: PropsWithChildren<{ profile: Profile }>) {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View style={[styles.qrCard, { backgroundColor: profile.accent }]}>
+      <AwningStripes
+        height={24}
+        stripeCount={11}
+        color={colors.heroStripe}
+        alternateColor={colors.heroStripeAlternate}
+      />
+      {children}
+      <View style={styles.nameRow}>
+        <ProfileLogo
+          profile={profile}
+          size={28}
+          fillColor={colors.onPrimary}
+          initialColor={profile.accent}
+        />
+        <Text variant="headline" color="onPrimary" numberOfLines={1} style={styles.name}>
+          {getProfileName(profile)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function ShareOptions({ profile }: { profile: Profile }) {
+  const { publicUrl, handle } = profile;
   const { t } = useTranslation();
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
@@ -75,14 +111,16 @@ function ShareOptions({ profile: { publicUrl, handle } }: { profile: Profile }) 
 
   return (
     <>
-      <QrCode
-        ref={qrCodeRef}
-        url={publicUrl}
-        label={t('sharing.qrCode', { address })}
-        size={Math.min(QR_CODE_MAX_SIZE, Math.round(windowHeight * QR_CODE_WINDOW_HEIGHT_RATIO))}
-      />
+      <ProfileQrCard profile={profile}>
+        <QrCode
+          ref={qrCodeRef}
+          url={publicUrl}
+          label={t('sharing.qrCode', { address })}
+          size={Math.min(QR_CODE_MAX_SIZE, Math.round(windowHeight * QR_CODE_WINDOW_HEIGHT_RATIO))}
+        />
+      </ProfileQrCard>
       <View style={styles.addressRow}>
-        <Text variant="secondary" selectable style={styles.address}>
+        <Text variant="caption" selectable style={styles.address}>
           {address}
         </Text>
         <Button
@@ -113,18 +151,30 @@ function ShareOptions({ profile: { publicUrl, handle } }: { profile: Profile }) 
 /** The public URL and its QR code. A draft gets Publish first. */
 export function ShareSheet({ profile, isOpen, onClose }: ShareSheetProps) {
   const { t } = useTranslation();
+  const isLive = profile.status === 'live';
   return (
-    <Sheet isOpen={isOpen} title={t('sharing.title')} onClose={onClose}>
-      {profile.status === 'live' ? (
-        <ShareOptions profile={profile} />
-      ) : (
-        <PublishPrompt profile={profile} onClose={onClose} />
-      )}
+    <Sheet
+      isOpen={isOpen}
+      title={t('sharing.title')}
+      onClose={onClose}
+      footer={!isLive && <PublishButton profile={profile} onClose={onClose} />}
+    >
+      {isLive ? <ShareOptions profile={profile} /> : <DraftExplanation />}
     </Sheet>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  qrCard: { overflow: 'hidden', gap: spacing.sm, borderRadius: radii.card },
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  name: { flexShrink: 1 },
   addressRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -137,6 +187,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },
-  address: { flex: 1, minWidth: 0 },
+  address: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   buttons: { gap: spacing.sm },
 }));

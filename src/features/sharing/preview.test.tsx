@@ -32,6 +32,22 @@ test("a draft's preview says that it is private", async () => {
   expect(screen.getByText(/Only you can see this/)).toBeOnTheScreen();
 });
 
+test('a draft can be published from its preview', async () => {
+  const { profile } = await openPreview({ status: 'draft' });
+
+  await pressButton('Publish');
+
+  expect(profile.status).toBe('live');
+});
+
+test('a live page can be shared from its preview', async () => {
+  await openPreview({ status: 'live' });
+
+  await pressButton('Share');
+
+  expect(getButton('Share link')).toBeOnTheScreen();
+});
+
 test('offline, the cached page shows', async () => {
   const { app, profile } = await openPreview({ tagline: 'Baked daily' });
   await app.setSwitches({ isOffline: true });

@@ -9,11 +9,11 @@ export const sharing = {
   shareFailed: "That couldn't be shared. Please try again.",
   openLinkFailed: 'No app on this phone can open that link.',
   draftTitle: 'Publish your page first',
-  draftMessage: 'Only you can see it for now. Once it is live, you get its link and QR code here.',
+  draftMessage: 'Once it is live, you get its link and QR code here.',
   publish: 'Publish',
   previewTitle: 'Preview',
   previewButton: 'Preview page',
   previewLabel: 'Your public page',
-  previewDraft: 'Only you can see this until you publish.',
+  previewDraft: 'Only you can see this draft.',
   previewStale: 'Your latest changes may be missing',
 } as const;

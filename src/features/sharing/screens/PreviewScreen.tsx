@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError, getProfilePreviewOptions } from '@/api';
@@ -11,18 +10,20 @@ import { useIsOnline } from '@/lib/useIsOnline';
 import { getServices } from '@/services';
 import { createStylesHook, radii, spacing } from '@/theme';
 import { Notice, Screen } from '@/ui';
+import { DraftNotice } from '../components/DraftNotice';
 import { PageSkeleton } from '../components/PageSkeleton';
+import { ShareButton } from '../components/ShareButton';
 
 export function PreviewScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
   const { HtmlView } = getServices();
-  const isDraft = useProfileQuery().data?.status === 'draft';
+  const { data: profile } = useProfileQuery();
   const query = useQuery({
     // With the generated `responseType: 'text'`, axios would leave a problem document unparsed.
     ...getProfilePreviewOptions({ path: { id: useProfileId() }, responseType: undefined }),
-    // Any edit can change the page, so the cached HTML only bridges the wait or a lost connection.
+    // Any edit can change the page, so cached HTML is shown only during a refetch or offline.
     staleTime: 0,
   });
   const title = t('sharing.previewTitle');
@@ -31,6 +32,7 @@ export function PreviewScreen() {
       {(html) => (
         <Screen
           title={title}
+          actions={profile?.status === 'live' && <ShareButton profile={profile} isIconOnly />}
           isScrollable={false}
           banner={<OfflineBanner cachedAt={query.dataUpdatedAt} />}
         >
@@ -42,7 +44,7 @@ export function PreviewScreen() {
               action={{ label: t('common.retry'), onPress: () => query.refetch() }}
             />
           )}
-          {isDraft && <Notice icon={EyeSlashIcon} message={t('sharing.previewDraft')} />}
+          {profile?.status === 'draft' && <DraftNotice profile={profile} />}
           <View style={styles.frame}>
             <HtmlView html={html} label={t('sharing.previewLabel')} />
           </View>
@@ -55,8 +57,7 @@ export function PreviewScreen() {
 const useStyles = createStylesHook((colors) => ({
   frame: {
     flex: 1,
-    marginHorizontal: -spacing.sm,
-    marginBottom: spacing.sm,
+    marginBottom: spacing.lg,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.hairline,
