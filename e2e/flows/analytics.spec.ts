@@ -12,14 +12,12 @@ async function visitUrls(browser, deviceName, urls) {
   await context.close();
 }
 
-const getPublicUrl = ({ profile }) => `${process.env.E2E_SITE_URL}/${profile.handle}`;
-
 test('acceptance check 9: two visits from one browser and one from another are 3 views by 2 visitors', async ({
   page,
   browser,
 }) => {
   const owner = await createOwner();
-  const publicUrl = getPublicUrl(owner);
+  const { publicUrl } = owner.profile;
   await visitUrls(browser, 'iPhone 15', [publicUrl, publicUrl]);
   await visitUrls(browser, 'Desktop Firefox', [publicUrl]);
 
@@ -34,7 +32,7 @@ test('a followed link keeps its click after it is deleted', async ({ page, brows
   const owner = await createOwner();
   const { data: link } = await owner.api.post(`${owner.profilePath}/links`, {
     title: 'Menu',
-    url: getPublicUrl(owner),
+    url: owner.profile.publicUrl,
   });
   await visitUrls(browser, 'iPhone 15', [`${process.env.E2E_SITE_URL}/redirect/${link.id}`]);
   await owner.api.delete(`/links/${link.id}`);
@@ -50,7 +48,7 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
 
     test('the chart labels a bucket with its local date', async ({ page, browser }) => {
       const owner = await createOwner();
-      await visitUrls(browser, 'iPhone 15', [getPublicUrl(owner)]);
+      await visitUrls(browser, 'iPhone 15', [owner.profile.publicUrl]);
       const response = page.waitForResponse('**/api/v1/profiles/*/analytics?*');
 
       await openAnalytics(page, owner);
@@ -73,7 +71,7 @@ test.describe('touch input on the chart', () => {
   /** The only view is today's, so the selection starts at index 6. Returns the plot's bounds. */
   async function openChart(page, browser) {
     const owner = await createOwner();
-    await visitUrls(browser, 'iPhone 15', [getPublicUrl(owner)]);
+    await visitUrls(browser, 'iPhone 15', [owner.profile.publicUrl]);
     await openAnalytics(page, owner);
     await getChart(page).locator('svg').waitFor();
     return getChart(page).locator('svg').boundingBox();

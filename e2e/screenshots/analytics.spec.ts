@@ -100,7 +100,7 @@ test('analytics: switching range', async ({ page }) => {
   await captureScreen(page, 'profiles-analytics/switch-failed');
 
   await selectOption(page, '7 days');
-  await getText(page, "Couldn't update these figures").waitFor();
+  await getText(page, "Couldn't update").waitFor();
   await captureScreen(page, 'profiles-analytics/update-failed');
 
   await goOffline(page);

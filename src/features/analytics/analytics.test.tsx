@@ -83,9 +83,20 @@ describe('figures', () => {
     expect(openUrl).toHaveBeenCalledWith('https://db-ip.com');
   });
 
+  test('a range without events shows the empty state', async () => {
+    await openAnalytics([]);
+
+    expect(screen.getByText('No visits in this range')).toBeOnTheScreen();
+  });
+
+  test('the caption says that today is incomplete', async () => {
+    await openAnalytics();
+
+    expect(screen.getByText(/Today is still being counted/)).toBeOnTheScreen();
+  });
+
   test('the empty state opens the share sheet', async () => {
     await openAnalytics([]);
-    expect(screen.getByText('No visits in this range')).toBeOnTheScreen();
 
     await pressButton('Share');
 
@@ -189,7 +200,7 @@ describe('switching', () => {
     await selectOption('7 days');
 
     expect(screen.getByLabelText('Page views: 3')).toBeOnTheScreen();
-    expect(screen.getByText(/^Last updated 14 Mar, \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^As of 14 Mar, \d\d:\d\d$/)).toBeOnTheScreen();
   });
 });
 

@@ -17,9 +17,11 @@ export const analytics = {
   },
   uniqueVisitors: 'Unique visitors',
   uniqueVisitorsNote: 'A visitor is counted once a day.',
+  incompleteDayNote: 'Today is still being counted.',
+  incompleteWeekNote: 'This week is still being counted.',
   updating: 'Updating',
-  updateFailed: "Couldn't update these figures",
-  lastUpdated: 'Last updated {{time}}',
+  updateFailed: "Couldn't update",
+  lastUpdated: 'As of {{time}}',
   period: '{{start}} – {{end}}',
   chart: {
     today: 'Today',

@@ -12,6 +12,7 @@ import { computeTicks, findPeak, getXFraction } from './scale';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const TOOLTIP_HEIGHT = 44;
+const TOOLTIP_GAP = spacing.xs;
 
 /** Two spacers in proportion to `xFraction` keep the tooltip above its point and inside the chart. */
 function Tooltip({ date, value, xFraction }: { date: string; value: string; xFraction: number }) {
@@ -100,16 +101,16 @@ export function LineChart({ analytics }: { analytics: Analytics }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  chart: { flexDirection: 'row', marginRight: -spacing.xs, userSelect: 'none' },
-  countAxis: { marginTop: TOOLTIP_HEIGHT },
+  chart: { flexDirection: 'row', userSelect: 'none' },
+  countAxis: { marginTop: TOOLTIP_HEIGHT + TOOLTIP_GAP },
   plotColumn: { flex: 1 },
-  tooltipTrack: { height: TOOLTIP_HEIGHT, flexDirection: 'row' },
+  tooltipTrack: { height: TOOLTIP_HEIGHT, marginBottom: TOOLTIP_GAP, flexDirection: 'row' },
   tooltip: {
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 10,
     borderRadius: radii.small,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.highlight,
   },
 }));

@@ -45,6 +45,12 @@ export function formatAxisDate(period: Period, date: string): string {
   return dayjs(date).format(isWeekly(period) ? 'MMM YYYY' : 'D MMM');
 }
 
+/** Explains the dashed last segment. Cached data that ends before today gets no note. */
+export function describeIncompleteBucket(period: Period): string | undefined {
+  if (!isToday(period.endDate)) return undefined;
+  return i18n.t(isWeekly(period) ? 'analytics.incompleteWeekNote' : 'analytics.incompleteDayNote');
+}
+
 /** The text alternative of the chart. */
 export function describeChart(analytics: Analytics): string {
   const peak = findPeak(analytics.series);

@@ -5,7 +5,7 @@ import { createStylesHook, radii, spacing } from '@/theme';
 import { Card, Text } from '@/ui';
 import { formatCount, formatMetricCount } from '../format';
 
-export interface BarListRow {
+interface BarListRow {
   key: string;
   name: string;
   count: number;
@@ -70,7 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     bottom: 0,
     minWidth: spacing.xs,
     borderRadius: radii.small,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.highlight,
   },
   row: {
     flexDirection: 'row',

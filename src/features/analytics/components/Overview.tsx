@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Analytics } from '@/api';
 import { radii, spacing } from '@/theme';
 import { SkeletonBlock, Text } from '@/ui';
+import { describeIncompleteBucket } from '../chart/labels';
 import { LineChart } from '../chart/LineChart';
 import { formatCount } from '../format';
 
@@ -16,7 +17,12 @@ function useIsCompact(count: number): boolean {
 
 function Total({ label, count, isCompact }: { label: string; count: number; isCompact: boolean }) {
   return (
-    <View accessible role="group" aria-label={`${label}: ${formatCount(count)}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${formatCount(count)}`}
+      style={styles.total}
+    >
       <Text variant={isCompact ? 'title' : 'display'} isTabular maxFontSizeMultiplier={1.5}>
         {formatCount(count)}
       </Text>
@@ -32,6 +38,7 @@ export function Overview({ analytics }: { analytics: Analytics }) {
   const { t } = useTranslation();
   const { metric, totalCount, uniqueVisitorCount } = analytics;
   const isCompact = useIsCompact(totalCount);
+  const notes = [describeIncompleteBucket(analytics), t('analytics.uniqueVisitorsNote')];
   return (
     <View style={styles.overview}>
       <View style={styles.totals}>
@@ -48,7 +55,7 @@ export function Overview({ analytics }: { analytics: Analytics }) {
       </View>
       <LineChart analytics={analytics} />
       <Text variant="caption" color="textMuted">
-        {t('analytics.uniqueVisitorsNote')}
+        {notes.filter(Boolean).join(' ')}
       </Text>
     </View>
   );
@@ -61,7 +68,7 @@ export function OverviewSkeleton() {
         <SkeletonBlock width={96} height={60} radius={radii.small} />
         <SkeletonBlock width={96} height={60} radius={radii.small} />
       </View>
-      <SkeletonBlock height={221} radius={radii.field} />
+      <SkeletonBlock height={225} radius={radii.field} />
       <SkeletonBlock width="60%" height={17} />
     </View>
   );
@@ -69,10 +76,11 @@ export function OverviewSkeleton() {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },
+  total: { minWidth: '40%' },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
+    columnGap: spacing.section,
     rowGap: spacing.sm,
   },
 });
