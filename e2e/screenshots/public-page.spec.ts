@@ -1,4 +1,4 @@
-import { getDemoOwner } from '../support/accounts';
+import { createOwner, getDemoOwner } from '../support/accounts';
 import { test } from '../support/app';
 import { createOwnerWithContent, themeSamples } from '../support/publicPage';
 
@@ -8,8 +8,7 @@ const viewports = [
   { width: 1280, height: 800 },
 ];
 
-async function capturePage(page, url, name) {
-  await page.goto(url);
+async function captureViewports(page, name) {
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await page.screenshot({
@@ -17,6 +16,51 @@ async function capturePage(page, url, name) {
       fullPage: true,
     });
   }
+}
+
+async function capturePage(page, url, name) {
+  await page.goto(url);
+  await captureViewports(page, name);
+}
+
+/** Fills every text field to its limit with repetitions of `text`. */
+async function createOwnerWithLongestText(text) {
+  const repeatText = (length) => ''.padEnd(length, text);
+  const owner = await createOwner({
+    displayName: repeatText(60),
+    tagline: repeatText(100),
+    bio: repeatText(300),
+  });
+  const { api, profilePath } = owner;
+  await api.post(`${profilePath}/links`, {
+    title: repeatText(80),
+    url: 'https://bakery.example',
+    starred: true,
+  });
+  await api.post(`${profilePath}/items`, {
+    kind: 'product',
+    name: repeatText(80),
+    description: repeatText(1000),
+    priceMinor: 2500,
+    currency: 'EUR',
+  });
+  return owner;
+}
+
+const textSamples = {
+  'right-to-left': 'خبز طازج كل صباح من مخبز الحي ',
+  'longest-text': 'Wolfeschlegelsteinhausenbergerdorff Bakery & Tea Rooms ',
+};
+
+for (const [name, text] of Object.entries(textSamples)) {
+  test(`${name} with an open item description`, async ({ page }) => {
+    const { profile } = await createOwnerWithLongestText(text);
+    await page.goto(profile.publicUrl);
+    await captureViewports(page, name);
+
+    await page.getByRole('button', { name: /^Details/ }).click();
+    await captureViewports(page, `${name}-item-open`);
+  });
 }
 
 for (const { theme, accent } of themeSamples) {
