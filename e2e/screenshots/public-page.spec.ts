@@ -8,12 +8,12 @@ const viewports = [
   { width: 1280, height: 800 },
 ];
 
-async function captureViewports(page, name) {
+async function captureViewports(page, name, { fullPage = true } = {}) {
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await page.screenshot({
       path: `screenshots/public-page/${name}.${viewport.width}.png`,
-      fullPage: true,
+      fullPage,
     });
   }
 }
@@ -59,7 +59,7 @@ for (const [name, text] of Object.entries(textSamples)) {
     await captureViewports(page, name);
 
     await page.getByRole('button', { name: /^Details/ }).click();
-    await captureViewports(page, `${name}-item-open`);
+    await captureViewports(page, `${name}-item-open`, { fullPage: false });
   });
 }
 

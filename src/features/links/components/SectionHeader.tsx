@@ -9,7 +9,7 @@ export function SectionHeader({ title, action }: { title: string; action?: React
       <View style={styles.title}>
         <SectionTitle>{title}</SectionTitle>
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -17,4 +17,6 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  // The vertical margins of `SectionTitle`, so that both share a center line.
+  action: { marginTop: spacing.xs, marginBottom: -spacing.xs },
 });
