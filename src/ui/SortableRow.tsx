@@ -38,6 +38,7 @@ export function SortableRow(props: SortableRowProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const isBadgeInline = isWide && !leading;
   const { activationAnimationProgress } = useItemContext();
   const activeStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.value }));
   return (
@@ -68,13 +69,13 @@ export function SortableRow(props: SortableRowProps) {
                 {subtitle}
               </Text>
             ) : null}
-            {badge && !isWide && (
+            {badge && !isBadgeInline && (
               <View style={styles.stackedBadge}>
                 <Badge {...badge} />
               </View>
             )}
           </View>
-          {badge && isWide && <Badge {...badge} />}
+          {badge && isBadgeInline && <Badge {...badge} />}
           {!action && isWide && <Icon source={CaretRightIcon} size={16} color="textMuted" />}
         </View>
       </TouchableRipple>
