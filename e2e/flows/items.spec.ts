@@ -1,7 +1,7 @@
 import { createOwner } from '../support/accounts';
 import { expect, failRequests, getButton, getField, getText, openApp, test } from '../support/app';
 import { chooseImageFile, createLogoFile } from '../support/imageFiles';
-import { buildTitles, createEntries, getRow, startDrag } from '../support/lists';
+import { buildTitles, createEntries, getRow, getRowTop, startDrag } from '../support/lists';
 
 async function openItemList(page, itemNames = []) {
   const owner = await createOwner();
@@ -14,8 +14,6 @@ async function openItemList(page, itemNames = []) {
     publicUrl: owner.profile.publicUrl,
   };
 }
-
-const getRowTop = async (page, name) => (await getRow(page, name).boundingBox()).y;
 
 test('acceptance check 8: a service at 25.00 EUR reopens as €25.00 and is stored as 2500', async ({
   page,

@@ -7,6 +7,7 @@ import {
   createEntries,
   dragRow,
   getRow,
+  getRowTop,
   startDrag,
 } from '../support/lists';
 
@@ -26,7 +27,6 @@ async function fillNewLink(page, title, url) {
 
 const openPublicPage = (page, { profile }) => page.goto(profile.publicUrl);
 const getPublicLinks = (page) => page.getByRole('navigation', { name: 'Links' }).getByRole('link');
-const getRowTop = async (page, title) => (await getRow(page, title).boundingBox()).y;
 
 test('acceptance check 4: a published draft shows its name, bio and links', async ({ page }) => {
   const owner = await createOwner({ status: 'draft', bio: 'Baked before sunrise.' });

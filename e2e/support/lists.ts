@@ -21,6 +21,9 @@ export const buildTitles = (count: number) =>
 export const getRow = (page: Page, title: string) =>
   page.getByRole('button', { name: new RegExp(`^${title},`) });
 
+export const getRowTop = async (page: Page, title: string) =>
+  (await getRow(page, title).boundingBox())!.y;
+
 /** Presses the drag handle of a row and moves the pointer to `targetY`, without releasing it. */
 export async function startDrag(page: Page, title: string, targetY: number) {
   const handle = getRow(page, title).locator('..').getByTestId('drag-handle');

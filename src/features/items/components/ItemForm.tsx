@@ -90,12 +90,7 @@ export function ItemForm({ item, defaultValues, currencies, cachedAt }: ItemForm
       }
     >
       <Card>
-        <FormImageField
-          // The footer's notice reports a failed upload.
-          field={{ ...imageField, hasUploadFailed: false }}
-          label={t('items.image')}
-          hint={t('items.imageHint')}
-        />
+        <FormImageField field={imageField} label={t('items.image')} hint={t('items.imageHint')} />
       </Card>
       <ItemDetailsCard form={form} currencies={currencies} />
       <ListGroup>
