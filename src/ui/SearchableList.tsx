@@ -103,7 +103,7 @@ const useStyles = createStylesHook((colors) => ({
   heading: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
-    backgroundColor: colors.background,
+    backgroundColor: colors.neutralContainer,
   },
   separator: { marginLeft: spacing.lg },
   empty: { padding: spacing.xxl },

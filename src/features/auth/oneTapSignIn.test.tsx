@@ -36,6 +36,14 @@ test("another app's registration signs in with one tap", async () => {
   expect(app.state.sessions).toMatchObject([{ appId: 'invoices' }, { appId: 'awning' }]);
 });
 
+test("the offer shows the account's email", async () => {
+  const app = await createAppWithRegistration();
+
+  await app.launch();
+
+  expect(screen.getByText(OWNER_EMAIL)).toBeOnTheScreen();
+});
+
 test('the offer is not written to the query cache', async () => {
   const app = await createAppWithRegistration();
 

@@ -8,7 +8,7 @@ export const auth = {
   noPassword: "We'll email you a 6-digit code. No\u00A0password.",
   acceptPolicies:
     'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy\u00A0Policy</privacy>.',
-  deviceAccountHint: "You're signed in to another app on this device.",
+  deviceAccountHint: 'Signed in to another app on this device',
   continueAs: 'Continue as',
   signIn: 'Sign in',
   deviceAccountRevoked: 'That sign-in has ended. Enter your email to get a code.',

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { listCategoriesOptions, type Category } from '@/api';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
-import { createStylesHook, radii, spacing } from '@/theme';
-import { Icon, SearchableList, SkeletonRows, Text, type SearchableOption } from '@/ui';
+import { createStylesHook, radii, sizes, spacing } from '@/theme';
+import { Card, Icon, SearchableList, SkeletonBlock, Text, type SearchableOption } from '@/ui';
 
 /** Only leaf categories can be chosen; the parent is their heading, and is searchable too. */
 function buildOptions(categories: Category[]): SearchableOption[] {
@@ -21,6 +21,17 @@ function buildOptions(categories: Category[]): SearchableOption[] {
   );
 }
 
+const SKELETON_ROW_WIDTHS = ['70%', '40%', '55%', '35%', '60%'] as const;
+
+const skeleton = (
+  <Card style={{ gap: spacing.xxl }}>
+    <SkeletonBlock height={sizes.field} radius={radii.field} />
+    {SKELETON_ROW_WIDTHS.map((width) => (
+      <SkeletonBlock key={width} width={width} />
+    ))}
+  </Card>
+);
+
 interface CategoryStepProps {
   categoryId: string | undefined;
   onSelect: (categoryId: string) => void;
@@ -30,8 +41,13 @@ export function CategoryStep({ categoryId, onSelect }: CategoryStepProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const query = useQuery({ ...listCategoriesOptions(), select: buildOptions });
-  if (!query.data)
-    return <QueryPlaceholder query={query} skeleton={<SkeletonRows rowCount={4} />} />;
+  if (!query.data) {
+    return (
+      <ScrollView style={styles.placeholder} contentContainerStyle={styles.placeholderContent}>
+        <QueryPlaceholder query={query} skeleton={skeleton} />
+      </ScrollView>
+    );
+  }
   const selectedOption = query.data.find(({ value }) => value === categoryId);
   return (
     <View style={styles.panel}>
@@ -57,6 +73,9 @@ export function CategoryStep({ categoryId, onSelect }: CategoryStepProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  // Spans the screen, so that it does not clip the shadow of the skeleton card.
+  placeholder: { marginHorizontal: -spacing.lg },
+  placeholderContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
   panel: {
     flex: 1,
     overflow: 'hidden',
