@@ -39,7 +39,8 @@ export function useImageField<Values extends FieldValues>(
 ) {
   const { field, formState } = useController({ control: form.control, name });
   const uri: string | null = field.value;
-  const [savedUri, setSavedUri] = useState(uri);
+  // Undefined after a failed upload, which the server may have stored all the same.
+  const [savedUri, setSavedUri] = useState<string | null | undefined>(uri);
   const [uploadProgress, setUploadProgress] = useState<number>();
   const [failedUri, setFailedUri] = useState<string>();
 
@@ -50,6 +51,7 @@ export function useImageField<Values extends FieldValues>(
       return await requests.upload(await buildUploadOptions(localUri, setUploadProgress));
     } catch (error) {
       setFailedUri(localUri);
+      setSavedUri(undefined);
       throw error;
     } finally {
       setUploadProgress(undefined);

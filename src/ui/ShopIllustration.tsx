@@ -14,7 +14,7 @@ function buildStripePath(index: number): string {
   return `M${topLeft} 24h22L${hemLeft + 28} 54a14 14 0 0 1-28 0z`;
 }
 
-/** A shop front under the awning, with `icon` in its window. */
+/** A shop front under the awning, with `icon` on display. */
 export function ShopIllustration({ icon }: { icon: IconComponent }) {
   const colors = useColors();
   return (

@@ -78,6 +78,20 @@ test('a failed upload leaves the profile unchanged', async () => {
   expect(profile).toMatchObject({ logoUrl: OLD_LOGO_URL, tagline: '' });
 });
 
+test('Remove after an upload that timed out deletes the logo that it may have stored', async () => {
+  mockPickedImage();
+  const app = createTestApp();
+  await app.launch(`/profiles/${app.addProfile().id}/identity`);
+  app.failRequests(/POST .*logo/, 'ETIMEDOUT');
+  await pressButton(/^Choose/);
+  await pressButton('Save');
+
+  await pressButton('Remove');
+  await pressButton('Save');
+
+  expect(app.listRequests(/DELETE .*logo/)).toHaveLength(1);
+});
+
 test('Retry completes a save whose upload failed', async () => {
   const { app, profile } = await openIdentityWithLogo();
   const endFailure = app.failRequests(/POST .*logo/);

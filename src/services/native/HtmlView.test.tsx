@@ -6,7 +6,6 @@ import { HtmlView } from './HtmlView';
 
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 
-const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 const linkNavigationType = Platform.OS === 'ios' ? 'click' : 'other';
 
 beforeEach(() => Linking.openURL.mockReset().mockResolvedValue(true));
@@ -17,9 +16,12 @@ async function requestNavigation(url, navigationType = linkNavigationType) {
   return screen.getByLabelText('Page').props.onShouldStartLoadWithRequest({ url, navigationType });
 }
 
-testOnIos('the initial load is allowed', async () => {
+// Android does not ask about the initial load.
+if (Platform.OS === 'ios') {
+test('the initial load is allowed', async () => {
   expect(await requestNavigation('about:blank', 'other')).toBe(true);
 });
+}
 
 test.each(['https://bakery.example/menu', 'https://awning.example'])(
   'a link to %s opens outside the web view',

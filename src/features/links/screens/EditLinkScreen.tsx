@@ -6,7 +6,6 @@ import type { Link } from '@/api';
 import { DeleteEntryButton } from '@/components/DeleteEntryButton';
 import { EntryGate } from '@/components/EntryGate';
 import { FormScreen } from '@/components/FormScreen';
-import { QueryGate } from '@/components/QueryGate';
 import { pickChangedValues } from '@/lib/forms';
 import { linkList } from '../api/linkList';
 import { LinkFields, LinkFieldsSkeleton } from '../components/LinkFields';
@@ -52,18 +51,9 @@ export function EditLinkScreen() {
   const { t } = useTranslation();
   const { profileId, linkId } = useLocalSearchParams<{ profileId: string; linkId: string }>();
   const query = linkList.useEntryQuery(profileId, linkId);
-  const gateProps = { query, title: t('links.editTitle') };
-  const renderForm = (link: Link) => <EditLinkForm link={link} cachedAt={query.dataUpdatedAt} />;
-  if (query.data === undefined) {
-    return (
-      <QueryGate {...gateProps} skeleton={<LinkFieldsSkeleton />}>
-        {renderForm}
-      </QueryGate>
-    );
-  }
   return (
-    <EntryGate key={linkId} {...gateProps}>
-      {renderForm}
+    <EntryGate key={linkId} query={query} title={t('links.editTitle')} skeleton={<LinkFieldsSkeleton />}>
+      {(link) => <EditLinkForm link={link} cachedAt={query.dataUpdatedAt} />}
     </EntryGate>
   );
 }
