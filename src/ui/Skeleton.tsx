@@ -61,14 +61,23 @@ export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }) {
   );
 }
 
+const MULTILINE_HEIGHT = 98;
+
+/** The shape of a text field with its label above and its hint or counter below. */
+export function SkeletonField({ isMultiline }: { isMultiline?: boolean }) {
+  return (
+    <View style={styles.field}>
+      <SkeletonBlock width={72} />
+      <SkeletonBlock height={isMultiline ? MULTILINE_HEIGHT : sizes.field} radius={radii.field} />
+    </View>
+  );
+}
+
 export function SkeletonFields({ fieldCount = 2 }: { fieldCount?: number }) {
   return (
     <Card>
       {Array.from({ length: fieldCount }, (_, index) => (
-        <View key={index} style={styles.field}>
-          <SkeletonBlock width="30%" />
-          <SkeletonBlock height={sizes.field} radius={radii.field} />
-        </View>
+        <SkeletonField key={index} />
       ))}
     </Card>
   );
@@ -84,5 +93,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   rowTexts: { flex: 1, gap: spacing.sm },
-  field: { gap: spacing.sm, paddingVertical: spacing.xs },
+  field: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });

@@ -18,9 +18,9 @@ async function requestNavigation(url, navigationType = linkNavigationType) {
 
 // Android does not ask about the initial load.
 if (Platform.OS === 'ios') {
-test('the initial load is allowed', async () => {
-  expect(await requestNavigation('about:blank', 'other')).toBe(true);
-});
+  test('the initial load is allowed', async () => {
+    expect(await requestNavigation('about:blank', 'other')).toBe(true);
+  });
 }
 
 test.each(['https://bakery.example/menu', 'https://awning.example'])(

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { IMAGE_FIELD_SIZE } from '@/components/FormImageField';
 import { LOGO_RADIUS_RATIO } from '@/components/ProfileLogo';
 import { sizes, spacing } from '@/theme';
-import { Card, SkeletonBlock, SkeletonRows } from '@/ui';
-import { SkeletonField } from '@/ui/SkeletonField';
+import { Card, SkeletonBlock, SkeletonRows, SkeletonField } from '@/ui';
 
 export function ItemFormSkeleton() {
   return (

@@ -52,7 +52,12 @@ export function EditLinkScreen() {
   const { profileId, linkId } = useLocalSearchParams<{ profileId: string; linkId: string }>();
   const query = linkList.useEntryQuery(profileId, linkId);
   return (
-    <EntryGate key={linkId} query={query} title={t('links.editTitle')} skeleton={<LinkFieldsSkeleton />}>
+    <EntryGate
+      key={linkId}
+      query={query}
+      title={t('links.editTitle')}
+      skeleton={<LinkFieldsSkeleton />}
+    >
       {(link) => <EditLinkForm link={link} cachedAt={query.dataUpdatedAt} />}
     </EntryGate>
   );

@@ -3,8 +3,7 @@ import type { Profile } from '@/api';
 import { useProfileQuery } from '@/api/profileCache';
 import { QueryGate } from '@/components/QueryGate';
 import { useProfileId } from '@/lib/navigation';
-import { Card } from '@/ui';
-import { SkeletonField } from '@/ui/SkeletonField';
+import { Card, SkeletonField } from '@/ui';
 import { pageList } from '../api/pageList';
 
 interface PageFormGateProps {
