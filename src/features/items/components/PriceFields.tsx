@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Currency } from '@/api';
 import { FormTextField } from '@/components/FormTextField';
 import { SearchableSelectField } from '@/components/SearchableSelectField';
@@ -18,6 +18,8 @@ interface PriceFieldsProps {
   control: Control<ItemFormValues>;
   currencies: Currency[];
 }
+
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 function describePriceText(
   text: string,
@@ -38,11 +40,12 @@ export function PriceFields({ control, currencies }: PriceFieldsProps) {
   const { field: currencyField } = useController({ control, name: 'currency' });
   const currency = findCurrency(currencies, currencyField.value);
   const { error, hint } = describePriceText(useWatch({ control, name: 'priceText' }), currency);
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   useAnnouncement(error);
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <View style={styles.amount}>
+      <View style={[styles.fields, !isStacked && styles.row]}>
+        <View style={!isStacked && styles.amount}>
           <FormTextField
             control={control}
             name="priceText"
@@ -56,7 +59,7 @@ export function PriceFields({ control, currencies }: PriceFieldsProps) {
             autoComplete="off"
           />
         </View>
-        <View style={styles.currency}>
+        <View style={!isStacked && styles.currency}>
           <SearchableSelectField
             label={t('items.currency')}
             searchLabel={t('items.searchCurrencies')}
@@ -77,7 +80,8 @@ export function PriceFields({ control, currencies }: PriceFieldsProps) {
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  fields: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   amount: { flex: 3 },
   currency: { flex: 2 },
   message: { paddingHorizontal: spacing.xs },
