@@ -27,6 +27,11 @@ export const getRowTop = async (page: Page, title: string) =>
 /** Presses the drag handle of a row and moves the pointer to `targetY`, without releasing it. */
 export async function startDrag(page: Page, title: string, targetY: number) {
   const handle = getRow(page, title).locator('..').getByTestId('drag-handle');
+  // The list ignores presses until it has measured its rows and positioned them absolutely.
+  await getRow(page, title)
+    .locator('xpath=ancestor::*[contains(@style, "position: absolute")]')
+    .first()
+    .waitFor();
   await handle.hover();
   const { x, y } = (await handle.boundingBox())!;
   await page.mouse.down();
